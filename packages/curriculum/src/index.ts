@@ -1,0 +1,3 @@
+export * from './items'
+export * from './speech'
+export * from './types'

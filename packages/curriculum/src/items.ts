@@ -1,0 +1,15 @@
+import type { Item } from './types'
+
+export function answersOf(item: Pick<Item, 'answer'>): string[] {
+  return [item.answer].flat()
+}
+
+/** Splits "cat x3" into the picture's name and how many are shown. */
+export function parsePicture(picture: string): { name: string; count: number } {
+  const [name = '', count = '1'] = picture.split(' x')
+  return { name, count: Number(count) }
+}
+
+export function picturesOf(item: Item): string[] {
+  return [item.picture ?? [], Object.values(item.pictures ?? {})].flat()
+}
