@@ -1,0 +1,42 @@
+import { answersOf } from '../items'
+import { GAP, type Item } from '../types'
+
+export const lower = (text: string): string => text.toLowerCase()
+
+/** Lower-case letters and digits only, for comparing texts whatever their spacing and punctuation. */
+export const lettersOf = (text: string): string => lower(text).replace(/[^\p{L}\d]/gu, '')
+
+/** Words as a reader counts them: "l'ape" and a gap are one each, a lone mark is none. */
+export function countWords(text: string): number {
+  return text.split(/\s+/).filter((word) => /[\p{L}\d_]/u.test(word)).length
+}
+
+/** A mark that is quoted by itself, or closes a quotation in mid-sentence, ends no sentence. */
+export function sentencesOf(text: string): string[] {
+  return text.split(/\n|(?<=[^«\s][.!?…]»?)\s+(?=[«"]?[\p{Lu}_\d])/u).filter((part) => countWords(part) > 0)
+}
+
+export function quotedIn(text: string): string[] {
+  return [...text.matchAll(/«([^«»]+)»/g)].map(([, quoted = '']) => quoted)
+}
+
+export function countGaps(text: string): number {
+  return text.split(GAP).length - 1
+}
+
+/** Puts the fillers in the gaps, in order. */
+export function fillGaps(text: string, fillers: string[]): string {
+  const [start = '', ...rest] = text.split(GAP)
+  return rest.reduce((filled, after, index) => filled + (fillers[index] ?? GAP) + after, start)
+}
+
+export function wrongOptions(item: Item): string[] {
+  return item.options.filter((option) => !answersOf(item).includes(option))
+}
+
+export function hintKeysOf(item: Item): string[] {
+  return [item.hintKey, ...Object.values(item.wrongHints ?? {})]
+}
+
+/** The name by which a topic file refers to an instruction or a hint. */
+export const nameOf = (key: string): string => key.slice(key.lastIndexOf('.') + 1)
