@@ -1,0 +1,98 @@
+import { toContours } from './contours'
+import { isPart, SIZE, type Part, type Piece, type Shape } from './drawing'
+
+/** Players stop a frame short of a segment's end, so the move settles before speech starts. */
+const MOVE_END = 34
+const SPEECH_START = 36
+const SPEECH_END = 60
+const ROUND = 2
+
+type Json = Record<string, unknown>
+type Key = [frame: number, value: number]
+
+const fixed = (value: unknown): Json => ({ a: 0, k: value })
+
+/** Spreads the steps evenly between two frames that both hold the resting value. */
+function spread(rest: number, steps: number[] | undefined, first: number, last: number): Key[] {
+  if (!steps) return []
+  return [rest, ...steps, rest].map((value, index) => [
+    Math.round(first + ((last - first) * index) / (steps.length + 1)),
+    value,
+  ])
+}
+
+const moveKeys = (rest: number, offsets?: number[]): Key[] =>
+  spread(
+    rest,
+    offsets?.map((offset) => rest + offset),
+    0,
+    MOVE_END,
+  )
+
+function property(rest: number, keys: Key[], toValue: (value: number) => number | number[]): Json {
+  if (keys.length === 0) return fixed(toValue(rest))
+  const ease = { o: { x: 0.4, y: 0 }, i: { x: 0.6, y: 1 } }
+  return { a: 1, k: keys.map(([t, value]) => ({ t, s: [toValue(value)].flat(), ...ease })) }
+}
+
+function transform(part: Omit<Part, 'pieces'>): Json {
+  const { pivot, turn = 0, shift: [dx, dy] = [0, 0], height = 100, move = {}, speech } = part
+  const heights = [...moveKeys(height, move.height), ...spread(height, speech, SPEECH_START, SPEECH_END)]
+  return {
+    a: fixed(pivot),
+    p: property(0, moveKeys(0, move.rise), (rise) => [pivot[0] + dx, pivot[1] + dy - rise]),
+    s: property(height, heights, (value) => [100, value]),
+    r: property(turn, moveKeys(turn, move.turn), (value) => value),
+    o: fixed(100),
+  }
+}
+
+const AT_REST = transform({ pivot: [0, 0] })
+
+function paint({ colour, width }: Shape): Json {
+  const channels = [1, 3, 5].map(
+    (at) => Math.ceil((parseInt(colour.slice(at, at + 2), 16) / 255) * 1000) / 1000,
+  )
+  const solid = { c: fixed([...channels, 1]), o: fixed(100) }
+  return width ? { ty: 'st', ...solid, w: fixed(width), lc: ROUND, lj: ROUND } : { ty: 'fl', ...solid, r: 1 }
+}
+
+const geometry = ({ outline }: Shape): Json[] =>
+  'path' in outline
+    ? toContours(outline.path).map((contour) => ({ ty: 'sh', ks: fixed(contour) }))
+    : [{ ty: 'el', d: 1, p: fixed(outline.centre), s: fixed(outline.radii.map((radius) => radius * 2)) }]
+
+/** Lottie lists a group's content from front to back. */
+const group = (piece: Piece): Json => ({
+  ty: 'gr',
+  it: isPart(piece)
+    ? [...piece.pieces.map(group).reverse(), { ty: 'tr', ...transform(piece) }]
+    : [...geometry(piece), paint(piece), { ty: 'tr', ...AT_REST }],
+})
+
+/** The drawing as one shape layer: its move, then its speech loop. */
+export const toLottie = (name: string, drawing: Part): Json => ({
+  v: '5.7.0',
+  nm: name,
+  fr: 30,
+  ip: 0,
+  op: SPEECH_END,
+  w: SIZE,
+  h: SIZE,
+  ddd: 0,
+  assets: [],
+  layers: [
+    {
+      ty: 4,
+      nm: name,
+      ind: 1,
+      ddd: 0,
+      sr: 1,
+      st: 0,
+      ip: 0,
+      op: SPEECH_END + 1,
+      ks: AT_REST,
+      shapes: [group(drawing)],
+    },
+  ],
+})
