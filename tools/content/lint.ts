@@ -1,17 +1,17 @@
-import { icons } from '@iconify-json/fluent-emoji-flat'
 import { lint } from '../../packages/curriculum/src/lint'
+import { loadLexicon } from '../../packages/curriculum/src/lint/lexicon'
 import { loadCurriculum } from '../../packages/curriculum/src/load'
 import { ContentError } from '../../packages/curriculum/src/read'
 
-try {
-  const curriculum = loadCurriculum(process.argv[2])
-  if (curriculum.topics.length === 0)
-    throw new ContentError(`No topic starts with "${process.argv[2] ?? ''}".`)
-  const problems = lint(curriculum, new Set(Object.keys(icons.icons)))
+async function main(prefix = ''): Promise<void> {
+  const curriculum = loadCurriculum(prefix)
+  if (curriculum.topics.length === 0) throw new ContentError(`No topic starts with "${prefix}".`)
+  const problems = lint(curriculum, await loadLexicon())
   console.log([...problems, `${curriculum.items.length} items, ${problems.length} problems`].join('\n'))
   process.exitCode = problems.length > 0 ? 1 : 0
-} catch (error) {
-  if (!(error instanceof ContentError)) throw error
-  console.log(error.message)
-  process.exitCode = 1
 }
+
+main(process.argv[2]).catch((error: unknown) => {
+  console.error(error instanceof ContentError ? error.message : error)
+  process.exitCode = 1
+})

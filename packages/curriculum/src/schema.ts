@@ -2,15 +2,17 @@ import * as v from 'valibot'
 import { ITEM_TYPES } from './types'
 
 /** Text as people type it: stray spaces, curly apostrophes and split accents read like clean text. */
+export function cleanText(raw: string): string {
+  return raw
+    .normalize('NFC')
+    .replace(/[’‘]/g, "'")
+    .replace(/[^\S\n]+/g, ' ')
+    .trim()
+}
+
 const text = v.pipe(
   v.string('must be text; put it in "double quotes"'),
-  v.transform((raw) =>
-    raw
-      .normalize('NFC')
-      .replace(/[’‘]/g, "'")
-      .replace(/[^\S\n]+/g, ' ')
-      .trim(),
-  ),
+  v.transform(cleanText),
   v.nonEmpty('is empty'),
 )
 const texts = v.array(text, 'must be a list, such as [il, la]')

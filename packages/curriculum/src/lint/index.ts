@@ -1,45 +1,92 @@
+import { icons } from '@iconify-json/fluent-emoji-flat'
 import type { Curriculum } from '../load'
-import { LEVELS } from '../types'
+import { LEVELS, type Grade, type Item, type Topic } from '../types'
 import * as answers from './answers'
-import * as frame from './frame'
+import { articlesAgree } from './articles'
+import { explanationFits, optionsFit, picturesFit, promptFits } from './frame'
+import { halfAreTrue, hintsKeepTheAnswer, keyIsNotGlaring, keyIsNotUsuallyLongest } from './giveaways'
+import * as labels from './labels'
+import type { Lexicon } from './lexicon'
 import * as pools from './pools'
-import * as references from './references'
-import type { ItemRule } from './rule'
-import * as topics from './topics'
-import * as wording from './wording'
+import { keysExist, picturesExist, picturesOnAllOrNone } from './references'
+import { when, type ItemRule } from './rule'
+import { misspellingsAreAllowed, spellingIsRight } from './spelling'
+import { syllablesFollowRules } from './syllables'
+import * as topicRules from './topics'
+import { verbsAgree } from './verbs'
+import { findRepeats, mistakesHaveHints, stonesDiffer } from './whole'
+import {
+  capitalsInGradeOne,
+  explanationIsPlain,
+  explanationUsesItemWords,
+  sayWhereNeeded,
+  sentencesSuitGrade,
+} from './wording'
 
 const ITEM_RULES: ItemRule[] = [
   ...Object.values(answers),
-  frame.promptFits,
-  frame.optionsFit,
-  frame.picturesFit,
-  frame.explanationFits,
-  references.keysExist,
-  references.picturesExist,
-  references.picturesOnAllOrNone,
-  wording.sentencesSuitGrade,
-  wording.capitalsInGradeOne,
-  wording.sayWhereNeeded,
-  wording.explanationIsPlain,
+  keysExist,
+  picturesExist,
+  picturesOnAllOrNone,
+  promptFits,
+  optionsFit,
+  picturesFit,
+  explanationFits,
+  sentencesSuitGrade,
+  capitalsInGradeOne,
+  sayWhereNeeded,
+  explanationIsPlain,
+  explanationUsesItemWords,
+  keyIsNotGlaring,
+  hintsKeepTheAnswer,
+  spellingIsRight,
+  misspellingsAreAllowed,
+  articlesAgree,
+  verbsAgree,
+  syllablesFollowRules,
+  ...Object.values(labels),
 ]
 
-export function lint({ topics: all, items, strings }: Curriculum, pictures: ReadonlySet<string>): string[] {
-  return all.flatMap((topic) => {
-    const own = items.filter((item) => item.topicId === topic.id)
+const at = (place: string, reasons: string[]): string[] =>
+  reasons.map((reason) => `${place}: ${reason}`.replaceAll('\n', '\\n'))
+
+/** Returns one line for each problem: its topic, its item or level, and the reason. */
+export function lint(curriculum: Curriculum, lexicon: Lexicon): string[] {
+  const shared = { strings: curriculum.strings, pictures: new Set(Object.keys(icons.icons)), lexicon }
+  const repeats = findRepeats(curriculum)
+
+  const lintItem = (item: Item, grade: Grade): string[] =>
+    at(`${item.topicId} item ${item.id.slice(item.topicId.length + 1)}`, [
+      ...ITEM_RULES.flatMap((rule) => rule(item, { ...shared, grade })),
+      ...when(repeats.has(item.id), `repeats ${repeats.get(item.id)}`),
+    ])
+
+  const lintTopic = (topic: Topic): string[] => {
+    const items = curriculum.items.filter((item) => item.topicId === topic.id)
     return [
-      ...Object.values(topics)
-        .flatMap((rule) => rule({ topic, items: own, strings, pictures }))
-        .map((r) => `${topic.id}: ${r}`),
-      ...LEVELS.flatMap((level) =>
-        Object.values(pools)
-          .flatMap((rule) => rule(own.filter((i) => i.level === level)))
-          .map((r) => `${topic.id} level ${level}: ${r}`),
-      ),
-      ...own.flatMap((item) =>
-        ITEM_RULES.flatMap((rule) => rule(item, { grade: topic.grade, strings, pictures })).map(
-          (r) => `${topic.id} item ${item.id.slice(topic.id.length + 1)}: ${r}`,
-        ),
-      ),
+      ...at(topic.id, [
+        ...Object.values(topicRules).flatMap((rule) => rule({ ...shared, topic, items })),
+        ...keyIsNotUsuallyLongest(items),
+        ...halfAreTrue(items),
+      ]),
+      ...LEVELS.flatMap((level) => {
+        const pool = items.filter((item) => item.level === level)
+        return at(
+          `${topic.id} level ${level}`,
+          Object.values(pools).flatMap((rule) => rule(pool)),
+        )
+      }),
+      ...items.flatMap((item) => lintItem(item, topic.grade)),
     ]
-  })
+  }
+
+  return [
+    ...curriculum.topics.flatMap(lintTopic),
+    ...curriculum.demos.flatMap((demo) => lintItem(demo, 1)),
+    ...at('overall', [
+      ...mistakesHaveHints(curriculum),
+      ...stonesDiffer(curriculum),
+      ...halfAreTrue(curriculum.items),
+    ]),
+  ]
 }

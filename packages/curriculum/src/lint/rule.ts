@@ -1,4 +1,5 @@
 import type { Grade, Item, Topic } from '../types'
+import type { Lexicon } from './lexicon'
 
 /** What an item's rules may know besides the item. */
 export interface ItemContext {
@@ -6,6 +7,7 @@ export interface ItemContext {
   /** Key → Italian text of every title, instruction and hint. */
   strings: Record<string, string>
   pictures: ReadonlySet<string>
+  lexicon: Lexicon
 }
 
 export interface TopicUnderTest extends Omit<ItemContext, 'grade'> {

@@ -40,3 +40,29 @@ export function hintKeysOf(item: Item): string[] {
 
 /** The name by which a topic file refers to an instruction or a hint. */
 export const nameOf = (key: string): string => key.slice(key.lastIndexOf('.') + 1)
+
+/** Runs of letters, with the apostrophe of an elided word: "l'ape" is "l'" and "ape". */
+export const wordsOf = (text: string): string[] => lower(text).match(/\p{L}+'?/gu) ?? []
+
+export const hasGapInWord = (item: Item): boolean =>
+  new RegExp(`\\p{L}${GAP}|${GAP}\\p{L}`, 'u').test(item.promptIt) &&
+  item.options.some((text) => /\p{L}/u.test(text))
+
+/** The prompt as it stands once the item is solved. */
+export function solvedPrompt(item: Item): string {
+  const fillsGaps = item.type === 'gapDrag' || item.type === 'choice'
+  const joinsTiles = item.type === 'syllable' && countGaps(item.promptIt) === 1
+  if (joinsTiles) return fillGaps(item.promptIt, [answersOf(item).join('')])
+  return fillsGaps ? fillGaps(item.promptIt, answersOf(item)) : item.promptIt
+}
+
+/** The texts that an item presents as good Italian. A false statement may hold a mistake. */
+export function rightTextsOf(item: Item): string[] {
+  const asked = item.answer === 'Falso' ? [] : [solvedPrompt(item), item.sayIt ?? '']
+  const keys = item.type === 'choice' && !hasGapInWord(item) ? answersOf(item) : []
+  return [...asked, ...keys, ...(item.type === 'sort' ? item.options : []), item.explanationIt]
+}
+
+export const isChoiceOrGap = (item: Item): boolean => item.type === 'choice' || item.type === 'gapDrag'
+
+export const quote = (texts: string[]): string => texts.map((text) => `"${text}"`).join(', ')

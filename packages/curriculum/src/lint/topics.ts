@@ -1,7 +1,11 @@
+import { wrongArticlesIn } from './articles'
 import { limitOf } from './frame'
 import { unknownPicture } from './references'
 import { repeated, tooLong, when, type Rule, type TopicUnderTest } from './rule'
+import { misspeltIn } from './spelling'
+import { wrongSplitsIn } from './syllables'
 import { countWords, hintKeysOf, nameOf, sentencesOf } from './text'
+import { wrongPersonsIn } from './verbs'
 import { notInCapitals } from './wording'
 
 type TopicRule = Rule<TopicUnderTest>
@@ -39,3 +43,16 @@ export const everyTextIsUsed: TopicRule = (subject) => {
 
 export const idsDiffer: TopicRule = ({ items }) =>
   repeated(items.map((item) => item.id)).map((id) => `id ${id} is used twice`)
+
+export const topicTextsAreItalian: TopicRule = ({ topic, items, strings, lexicon }) => {
+  const keys = new Set([
+    topic.titleKey,
+    ...items.flatMap((item) => [item.instructionKey, ...hintKeysOf(item)]),
+  ])
+  const texts = [topic.explanationIt, topic.exampleIt, ...[...keys].map((key) => strings[key] ?? '')]
+  return [
+    ...misspeltIn(texts, lexicon),
+    ...texts.flatMap((text) => [...wrongArticlesIn(text, lexicon), ...wrongPersonsIn(text, lexicon)]),
+    ...(/sillab/i.test(strings[topic.titleKey] ?? '') ? texts.flatMap(wrongSplitsIn) : []),
+  ]
+}

@@ -1,6 +1,7 @@
-import { GAP, type Grade } from '../types'
+import { answersOf } from '../items'
+import type { Grade } from '../types'
 import { when, type ItemRule } from './rule'
-import { countWords, sentencesOf } from './text'
+import { countWords, hasGapInWord, lower, sentencesOf, solvedPrompt, wordsOf } from './text'
 
 const MOST_WORDS: Record<Grade, number> = { 1: 4, 2: 6, 3: 8, 4: 10, 5: 12 }
 /** A question or a statement about a word needs room for grammar terms. */
@@ -35,11 +36,7 @@ export const sayWhereNeeded: ItemRule = (item) =>
     : [
         ...when(item.picture, 'needs "say" to name its picture'),
         ...when(!item.promptIt, 'needs "say", as it has no prompt'),
-        ...when(
-          new RegExp(`\\p{L}${GAP}|${GAP}\\p{L}`, 'u').test(item.promptIt) &&
-            item.options.some((o) => /\p{L}/u.test(o)),
-          'needs "say", as a gap is inside a word',
-        ),
+        ...when(hasGapInWord(item), 'needs "say", as a gap is inside a word'),
       ]
 
 export const explanationIsPlain: ItemRule = ({ explanationIt }) => [
@@ -47,3 +44,18 @@ export const explanationIsPlain: ItemRule = ({ explanationIt }) => [
   ...when(sentencesOf(explanationIt).length > 2, 'explanation has more than 2 sentences'),
   ...when(/[→←⇒=+<>/*_|&]/.test(explanationIt), 'explanation has a symbol that a voice cannot read'),
 ]
+
+/** Short words are in every sentence, so they count only when they are the key or all that the item has. */
+export const explanationUsesItemWords: ItemRule = (item) => {
+  const words = wordsOf([solvedPrompt(item), item.sayIt ?? '', ...item.options].join(' '))
+  const long = words.filter((word) => word.length > 3)
+  const keys = answersOf(item)
+  const own = [...(long.length > 0 ? long : words), ...keys.map(lower), lower(keys.join(''))]
+  const used = wordsOf(item.explanationIt)
+  const marks = keys.filter((key) => !/\p{L}/u.test(key))
+  return when(
+    !own.some((word) => used.includes(word)) &&
+      !marks.some((mark) => item.explanationIt.includes(`«${mark}»`)),
+    "explanation uses none of the item's words",
+  )
+}
