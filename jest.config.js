@@ -1,0 +1,47 @@
+const shippedAsModules = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'nativewind',
+  'standard-navigation',
+  'uuid',
+  '@sindresorhus',
+]
+const transformIgnorePatterns = [`/node_modules/(?!(${shippedAsModules.join('|')}))`]
+
+const phone = (platform) => {
+  const preset = require(`jest-expo/${platform}/jest-preset`)
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    rootDir: 'mobile',
+    testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    moduleNameMapper: { '\\.css$': '<rootDir>/src/testing/empty.ts', '^@/(.*)$': '<rootDir>/src/$1' },
+    transform: {
+      '\\.(pdf|mp3)$': require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
+      ...preset.transform,
+    },
+    transformIgnorePatterns,
+  }
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      displayName: 'node',
+      testMatch: ['<rootDir>/{packages,tools,bin}/**/*.test.ts'],
+      transform: {
+        '\\.m?[jt]s$': [
+          'babel-jest',
+          { presets: ['babel-preset-expo'], caller: { name: 'jest', platform: 'web', isServer: true } },
+        ],
+      },
+      transformIgnorePatterns,
+    },
+    phone('ios'),
+    phone('android'),
+  ],
+}

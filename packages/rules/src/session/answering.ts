@@ -1,0 +1,63 @@
+import { answersOf, type Item } from '@lapis/curriculum'
+import type { Session } from '../records'
+import { countPlaced, hasSlots, solutionOf, type Placement } from './grading'
+
+export type Draft = Pick<Session, 'placed' | 'held'>
+
+export type AnswerMove =
+  | { type: 'tap'; option: number }
+  | { type: 'tapGroup'; group: number }
+  /** A drop on a slot or a group; null takes the option back. */
+  | { type: 'drop'; option: number; place: number | null }
+
+function moved(placed: Placement, option: number, place: number | null): Placement {
+  return placed.map((current, index) => (index === option ? place : current))
+}
+
+/** Puts an option in a place that holds one. What was there goes to where the option came from. */
+function swapped(placed: Placement, option: number, place: number): Placement {
+  return moved(moved(placed, placed.indexOf(place), placed[option] ?? null), option, place)
+}
+
+function tapped(item: Item, placed: Placement, option: number): Placement {
+  const chosen = placed[option] !== null
+  if (hasSlots(item)) {
+    if (chosen) return moved(placed, option, null)
+    const slots = answersOf(item)
+    const firstEmpty = slots.findIndex((_, slot) => !placed.includes(slot))
+    return swapped(placed, option, firstEmpty < 0 ? slots.length - 1 : firstEmpty)
+  }
+  const severalToFind = countPlaced(solutionOf(item)) > 1
+  return severalToFind ? moved(placed, option, chosen ? null : 0) : swapped(placed, option, 0)
+}
+
+export function changeDraft(item: Item, { placed, held }: Draft, move: AnswerMove): Draft {
+  switch (move.type) {
+    case 'tap':
+      return item.type === 'sort'
+        ? { placed, held: move.option }
+        : { placed: tapped(item, placed, move.option), held: null }
+    case 'tapGroup':
+      return { placed: held === null ? placed : moved(placed, held, move.group), held: null }
+    case 'drop': {
+      const { option, place } = move
+      const sharesItsPlace = place === null || item.type === 'sort'
+      return {
+        placed: sharesItsPlace ? moved(placed, option, place) : swapped(placed, option, place),
+        held: null,
+      }
+    }
+  }
+}
+
+/** The taps that turn an untouched item into this answer. */
+export function tapsFor(item: Item, placed: Placement): AnswerMove[] {
+  const steps = placed.flatMap((place, option) => (place === null ? [] : [{ option, place }]))
+  if (item.type !== 'sort') {
+    return steps.sort((a, b) => a.place - b.place).map(({ option }) => ({ type: 'tap', option }))
+  }
+  return steps.flatMap(({ option, place }): AnswerMove[] => [
+    { type: 'tap', option },
+    { type: 'tapGroup', group: place },
+  ])
+}
