@@ -1,42 +1,47 @@
-import { fill, line, oval, paired, type Move, type Part, type Piece } from './drawing'
-import { AMBER, COAT, CREAM, INK, ORANGE, PAW, PINK, SHADE, TAN } from './palette'
+import { fill, line, paired, placed, type Part, type Piece, type Shape } from './drawing'
+import { SPARK } from './ornaments'
+import { AMBER, COAT, CREAM, INK, ORANGE, SHADE, TAN } from './palette'
+
+/** Cream needs a tan edge to show on a white page and on his own chest. */
+export const paw = (path: string): Shape => ({ ...line(TAN, 2, path), fill: CREAM })
+
+export const haunches: Piece[] = [
+  fill(SHADE, 'M94 184C70 178 58 204 69 225L171 225C182 204 170 178 146 184Z'),
+  paw(paired('M62 227C52 227 54 210 70 210C80 210 88 216 88 222Q88 227 82 227Z')),
+  line(TAN, 2, paired('M64 221L64 226M72 221L72 226')),
+]
 
 export const trunk: Piece[] = [
-  fill(SHADE, 'M120 176L92 182C72 182 62 202 70 222L170 222C178 202 168 182 148 182Z'),
-  fill(PAW, paired('M56 222C56 210 84 206 92 218C95 225 90 228 84 228L64 228C59 228 56 226 56 222Z')),
-  fill(COAT, 'M94 138C86 160 84 190 90 210C94 228 146 228 150 210C156 190 154 160 146 138Z'),
-  fill(CREAM, 'M104 150C98 176 104 208 120 208C136 208 142 176 136 150Z'),
+  fill(
+    COAT,
+    'M96 138C85 154 83 180 88 202C92 222 104 226 120 226C136 226 148 222 152 202C157 180 155 154 144 138Z',
+  ),
+  fill(
+    CREAM,
+    'M120 150C104 150 98 172 98 190C98 208 108 217 120 217C132 217 142 208 142 190C142 172 136 150 120 150Z',
+  ),
 ]
 
 export const neckerchief: Piece[] = [
   fill(
     AMBER,
-    'M88 138L152 138C156 142 156 148 152 152C144 163 132 172 120 177C108 172 96 163 88 152C84 148 84 142 88 138Z',
+    'M92 138L148 138C156 142 156 150 151 154C143 164 132 172 123 176Q120 177 117 176C108 172 97 164 89 154C84 150 84 142 92 138Z',
   ),
-  fill(ORANGE, 'M88 138L152 138L154 146C136 158 104 158 86 146Z'),
+  fill(ORANGE, 'M92 138L148 138Q154 141 154 147C136 158 104 158 86 147Q86 141 92 138Z'),
+  fill(CREAM, placed(SPARK, [120, 165], 0.6)),
 ]
 
-/** His tail ends in a sharpened pencil. */
+/** His tail ends in a sharpened pencil; a positive turn lifts it. */
 export const tail = (turn: number, wag: number[]): Part => ({
-  pivot: [80, 204],
+  pivot: [78, 204],
   turn,
   move: { turn: wag },
   pieces: [
-    fill(TAN, 'M31 178L34 150L51 172Z'),
-    fill(INK, 'M33 160L34 150L40 158Z'),
-    fill(COAT, 'M80 214C52 214 36 198 31 178L51 172C55 186 64 196 80 196Z'),
+    fill(TAN, 'M28 186L28 165L37 162L50 179L42 190Z'),
+    fill(INK, 'M28 167L28 157Q29 153 32 156L39 164Q34 168 28 167Z'),
+    fill(
+      COAT,
+      'M80 212C54 218 33 206 28 185Q33 188 36 182Q41 185 43 180Q48 182 50 178C54 190 64 196 80 194Z',
+    ),
   ],
-})
-
-export const standingLeg: Piece[] = [
-  line(COAT, 22, 'M100 168L103 214'),
-  fill(PAW, 'M88 223C88 207 117 207 117 223C117 229 112 231 102 231C93 231 88 229 88 223Z'),
-  line(TAN, 2, 'M98 224L98 230M107 224L107 230'),
-]
-
-export const raisedLeg = (turn: number, move?: Move): Part => ({
-  pivot: [98, 168],
-  turn,
-  move,
-  pieces: [line(COAT, 22, 'M98 168Q70 168 58 146'), oval(PAW, 56, 141, 14), oval(PINK, 56, 143, 6, 5)],
 })

@@ -2,15 +2,14 @@ import svgpath from 'svgpath'
 
 /** The side of the square canvas. */
 export const SIZE = 240
-const AXIS = SIZE / 2
 
 export type Point = readonly [x: number, y: number]
 
-/** A flat fill, or a round-ended line when it has a width. */
+/** An outline with a flat fill, a round-ended stroke, or both. */
 export interface Shape {
   outline: { path: string } | { centre: Point; radii: Point }
-  colour: string
-  width?: number
+  fill?: string
+  stroke?: { colour: string; width: number }
 }
 
 /** How a part is held: degrees clockwise, a shift, and its height in per cent. */
@@ -40,17 +39,24 @@ export type Piece = Shape | Part
 
 export const isPart = (piece: Piece): piece is Part => 'pieces' in piece
 
-export const fill = (colour: string, path: string): Shape => ({ outline: { path }, colour })
+export const fill = (colour: string, path: string): Shape => ({ outline: { path }, fill: colour })
 
-export const line = (colour: string, width: number, path: string): Shape => ({ ...fill(colour, path), width })
+export const line = (colour: string, width: number, path: string): Shape => ({
+  outline: { path },
+  stroke: { colour, width },
+})
 
 export const oval = (colour: string, x: number, y: number, rx: number, ry: number = rx): Shape => ({
   outline: { centre: [x, y], radii: [rx, ry] },
-  colour,
+  fill: colour,
 })
 
+/** A path that was drawn about the origin, scaled, turned and set down at a point, in whole units. */
+export const placed = (path: string, [x, y]: Point, scale: number = 1, turn: number = 0): string =>
+  svgpath(path).scale(scale).rotate(turn).translate(x, y).round(0).toString()
+
 const mirrorPath = (path: string): string => svgpath(path).matrix([-1, 0, 0, 1, SIZE, 0]).toString()
-const mirrorPoint = ([x, y]: Point): Point => [2 * AXIS - x, y]
+const mirrorPoint = ([x, y]: Point): Point => [SIZE - x, y]
 
 /** The path together with its reflection in his centre line. */
 export const paired = (path: string): string => path + mirrorPath(path)

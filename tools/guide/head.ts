@@ -1,94 +1,62 @@
 import {
   fill,
-  line,
   mirror,
-  oval,
-  paired,
+  placed,
   type Move,
   type Part,
   type Piece,
   type Point,
   type Pose,
+  type Shape,
 } from './drawing'
-import { COAT, CREAM, DEEP, GOLD, INK, MOUTH, PINK, WHITE } from './palette'
+import { cheeks, muzzle, nose } from './face'
+import { SPARK } from './ornaments'
+import { COAT, DEEP, GOLD } from './palette'
 
 const skull = fill(
   COAT,
-  'M104 29C103 23 105 18 108 15C110 19 113 21 116 22C117 15 123 10 131 10C128 15 129 22 134 28C161 32 176 50 179 78C180 90 186 98 185 111C183 137 153 149 120 149C87 149 57 137 55 111C54 98 60 90 61 78C64 51 78 34 104 29Z',
+  'M106 31C102 27 102 22 104 19C107 22 111 24 115 24C115 17 122 12 132 13C128 17 129 25 135 31C161 35 176 52 179 78C180 90 187 98 186 112C184 138 153 149 120 149C87 149 56 138 54 112C53 98 60 90 61 78C64 52 79 35 106 31Z',
 )
 
-const muzzle = fill(
-  CREAM,
-  'M120 48C127 48 124 72 128 88C131 103 159 103 159 125C159 142 139 149 120 149C101 149 81 142 81 125C81 103 109 103 112 88C116 72 113 48 120 48Z',
+/** The gold flecks of lapis lazuli. */
+const flecks = ([x, y]: Point): Shape =>
+  fill(GOLD, placed(SPARK, [x, y], 0.7) + placed(SPARK, [x + 9, y - 13], 0.4))
+
+const ear =
+  (path: string, fleckedAt: Point) =>
+  (turn: number, bounce: number[]): Part => ({
+    pivot: [78, 42],
+    turn,
+    move: { turn: bounce },
+    pieces: [fill(DEEP, path), flecks(fleckedAt)],
+  })
+
+/** Ears are drawn for the left of the picture; a positive turn lifts them. */
+export const floppyEar = ear(
+  'M92 35C76 24 56 31 44 49C35 62 24 78 24 97C24 120 49 127 60 110C68 98 70 82 73 66C76 52 82 42 92 35Z',
+  [41, 100],
+)
+export const perkedEar = ear(
+  'M94 35C84 17 62 15 46 25C32 34 17 44 17 63C17 83 40 88 51 74C57 66 64 64 69 58C76 48 82 40 94 35Z',
+  [34, 63],
 )
 
-const nose = [
-  fill(
-    INK,
-    'M120 100C128 100 132 102 132 106C132 111 125 116 120 116C115 116 108 111 108 106C108 102 112 100 120 100Z',
-  ),
-  oval(WHITE, 116, 104, 3.5, 1.6),
-]
-
-/** The ear on the left of the picture; a positive turn lifts it. */
-export const ear = (turn: number, move?: Move): Part => ({
-  pivot: [76, 40],
-  turn,
-  move,
-  pieces: [
-    fill(
-      DEEP,
-      'M90 33C74 22 52 29 41 49C32 65 21 87 26 105C31 123 53 126 62 110C69 97 66 80 71 63C74 51 81 40 90 33Z',
-    ),
-    fill(
-      GOLD,
-      'M43 91Q44 97 50 98Q44 99 43 105Q42 99 36 98Q42 97 43 91ZM52 80L55 83L52 86L49 83ZM41 76L43 78L41 80L39 78Z',
-    ),
-  ],
-})
-
-const eye = (x: number, [dx, dy]: Point): Piece[] => [
-  oval(WHITE, x, 86, 15, 17),
-  oval(INK, x + dx, 86 + dy, 12, 14),
-  oval(WHITE, x + dx + 4, 80 + dy, 4.6),
-  oval(WHITE, x + dx - 4, 93 + dy, 2),
-]
-
-/** Open eyes that look along the gaze and blink once. */
-export const openEyes = ([dx, dy]: Point): Part => ({
-  pivot: [120, 90],
-  move: { height: [0, 0, 0, 0, 0, -90, 0, 0] },
-  pieces: [...eye(92, [dx + 1, dy]), ...eye(148, [dx - 1, dy])],
-})
-
-export const laughingEyes = line(INK, 5.5, paired('M80 91C83 76 101 76 104 91'))
-export const sleepingEyes = line(INK, 5, paired('M79 88C84 99 99 99 104 88'))
-
-export const brows = (path: string): Piece => line(DEEP, 4.5, path)
-
-/** The jaw hangs behind the upper lip, so that changing its height opens and closes the mouth. */
-export const mouth = (open: number): Piece[] => [
-  {
-    pivot: [120, 120],
-    height: open,
-    speech: [85, 35, 100, 45, 75],
-    pieces: [
-      fill(MOUTH, 'M103 120L137 120C136 136 129 144 120 144C111 144 104 136 103 120Z'),
-      fill(PINK, 'M110 139C112 130 128 130 130 139C125 146 115 146 110 139Z'),
-    ],
-  },
-  fill(CREAM, 'M98 118C102 127 116 128 120 119C124 128 138 127 142 118Z'),
-  line(INK, 3, 'M98 118C102 127 116 128 120 119C124 128 138 127 142 118M120 114L120 119'),
-]
-
-export interface Head extends Pose {
-  face: Piece[]
+interface Head extends Pose {
+  eyes: Piece[]
+  mouth: Piece[]
+  /** How far the face slides across the skull, which makes him look that way. */
+  facing?: Point
   ears: [left: Part, right: Part]
   move?: Move
 }
 
-export const head = ({ face, ears: [left, right], ...pose }: Head): Part => ({
+export const head = ({ eyes, mouth, facing, ears: [left, right], ...pose }: Head): Part => ({
   ...pose,
-  pivot: [120, 140],
-  pieces: [skull, muzzle, ...face, ...nose, left, mirror(right)],
+  pivot: [120, 136],
+  pieces: [
+    skull,
+    { pivot: [0, 0], shift: facing, pieces: [...eyes, muzzle, ...mouth, ...cheeks, ...nose] },
+    left,
+    mirror(right),
+  ],
 })

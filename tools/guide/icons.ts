@@ -1,8 +1,24 @@
 import sharp from 'sharp'
+import { neckerchief } from './body'
+import type { Part } from './drawing'
+import { brows, jaws, lips, mouth, openEyes } from './face'
+import { floppyEar, head } from './head'
 import { moods } from './moods'
 import { SKY } from './palette'
 import { toSvg } from './svg'
-const portrait = moods.calm
+
+const portrait: Part = {
+  pivot: [120, 92],
+  turn: -6,
+  pieces: [
+    ...neckerchief,
+    head({
+      ears: [floppyEar(0, []), floppyEar(0, [])],
+      eyes: [brows.raised, openEyes([0, 0])],
+      mouth: mouth(lips.grin, jaws.wide, 100),
+    }),
+  ],
+}
 
 interface Icon {
   pixels: number
@@ -11,15 +27,15 @@ interface Icon {
 }
 
 /** His head in the middle of a square whose side is given in drawing units. */
-const framed = (side: number): string => toSvg(portrait, `${120 - side / 2} ${88 - side / 2} ${side} ${side}`)
+const framed = (side: number): string => toSvg(portrait, `${120 - side / 2} ${92 - side / 2} ${side} ${side}`)
 
 export const icons: Record<string, Icon> = {
   'icon.png': { pixels: 1024, svg: framed(228), ground: SKY },
   'icon-192.png': { pixels: 192, svg: framed(228), ground: SKY },
   'icon-512.png': { pixels: 512, svg: framed(228), ground: SKY },
   'icon-maskable-512.png': { pixels: 512, svg: framed(264), ground: SKY },
-  'adaptive-icon.png': { pixels: 1024, svg: framed(340) },
-  'favicon.png': { pixels: 48, svg: framed(200) },
+  'adaptive-icon.png': { pixels: 1024, svg: framed(330) },
+  'favicon.png': { pixels: 48, svg: framed(196) },
   'splash.png': { pixels: 768, svg: toSvg(moods.greeting) },
 }
 

@@ -49,13 +49,16 @@ function transform(part: Omit<Part, 'pieces'>): Json {
 
 const AT_REST = transform({ pivot: [0, 0] })
 
-function paint({ colour, width }: Shape): Json {
-  const channels = [1, 3, 5].map(
-    (at) => Math.ceil((parseInt(colour.slice(at, at + 2), 16) / 255) * 1000) / 1000,
-  )
-  const solid = { c: fixed([...channels, 1]), o: fixed(100) }
-  return width ? { ty: 'st', ...solid, w: fixed(width), lc: ROUND, lj: ROUND } : { ty: 'fl', ...solid, r: 1 }
+function solid(colour: string): Json {
+  // Rounded up, because players round each channel down.
+  const channel = (at: number): number => Math.ceil(parseInt(colour.slice(at, at + 2), 16) / 0.255) / 1000
+  return { c: fixed([channel(1), channel(3), channel(5), 1]), o: fixed(100) }
 }
+
+const paints = ({ fill, stroke }: Shape): Json[] => [
+  ...(stroke ? [{ ty: 'st', ...solid(stroke.colour), w: fixed(stroke.width), lc: ROUND, lj: ROUND }] : []),
+  ...(fill ? [{ ty: 'fl', ...solid(fill), r: 1 }] : []),
+]
 
 const geometry = ({ outline }: Shape): Json[] =>
   'path' in outline
@@ -67,7 +70,7 @@ const group = (piece: Piece): Json => ({
   ty: 'gr',
   it: isPart(piece)
     ? [...piece.pieces.map(group).reverse(), { ty: 'tr', ...transform(piece) }]
-    : [...geometry(piece), paint(piece), { ty: 'tr', ...AT_REST }],
+    : [...geometry(piece), ...paints(piece), { ty: 'tr', ...AT_REST }],
 })
 
 /** The drawing as one shape layer: its move, then its speech loop. */
@@ -91,7 +94,7 @@ export const toLottie = (name: string, drawing: Part): Json => ({
       st: 0,
       ip: 0,
       op: SPEECH_END + 1,
-      ks: AT_REST,
+      ks: { ...AT_REST, a: fixed([0, 0, 0]), p: fixed([0, 0, 0]), s: fixed([100, 100, 100]) },
       shapes: [group(drawing)],
     },
   ],

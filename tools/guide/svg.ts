@@ -1,9 +1,14 @@
 import svgpath from 'svgpath'
 import { isPart, SIZE, type Part, type Piece, type Shape } from './drawing'
 
-function shapeMarkup({ outline, colour, width }: Shape): string {
-  const paint = width ? `stroke="${colour}" stroke-width="${width}"` : `fill="${colour}"`
-  if ('path' in outline) return `<path d="${svgpath(outline.path).rel().round(1).toString()}" ${paint}/>`
+function shapeMarkup({ outline, fill, stroke }: Shape): string {
+  const paint = [
+    fill && `fill="${fill}"`,
+    stroke && `stroke="${stroke.colour}" stroke-width="${stroke.width}"`,
+  ]
+    .filter(Boolean)
+    .join(' ')
+  if ('path' in outline) return `<path d="${svgpath(outline.path).rel().toString()}" ${paint}/>`
   const [cx, cy] = outline.centre
   const [rx, ry] = outline.radii
   return `<ellipse cx="${cx}" cy="${cy}" rx="${rx}" ry="${ry}" ${paint}/>`
