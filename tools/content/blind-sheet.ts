@@ -5,11 +5,11 @@ const SEPARATOR = ' | '
 
 const HEADER = `Solve each item as a child would meet it. Try every option in every gap (___).
 Write one line an item:   <id> = <answer>
-  choice, trueFalse   the option                   g2-gender-101 = femminile
-  gapDrag, syllable   the tiles, in order          g1-syllables-101 = ME | LA
-  tapWord             every tile to tap            g2-adjectives-201 = nero | piccolo
-  sort                the FIRST group's cards      g2-gender-102 = libro | tavolo
-#2 stands for the second option as printed. The examples show the format only.
+  choice, trueFalse   the option                   <id> = femminile
+  gapDrag, syllable   the tiles, in order          <id> = ME | LA
+  tapWord             every tile to tap            <id> = nero | piccolo
+  sort                the FIRST group's cards      <id> = libro | tavolo
+#2 stands for the second option as printed.
 For a doubt or a second defensible answer, add // and the reason:   <id> = ha // "a" fits too
 "say" is what the child hears, and <name> is a picture.`
 

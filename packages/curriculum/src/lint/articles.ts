@@ -13,6 +13,8 @@ const FAMILIES = [
 
 /** These are never a pronoun, a verb or a letter, so the next word's first sound decides whatever it is. */
 const ALWAYS_ARTICLE = ['il', 'un', 'al', 'dal', 'del', 'nel', 'sul']
+/** Before a verb these are pronouns (lo porta), or a verb themselves (dai aiuto). */
+const ALSO_PRONOUN_OR_VERB = /^(lo|la|l'|gli|le|uno|una|da(i|llo|lla|lle|gli))$/
 
 const familyOf = (article: string): string[] | undefined => FAMILIES.find((forms) => forms.includes(article))
 
@@ -37,7 +39,7 @@ function formsBefore(article: string, word: string, lexicon: Lexicon): string[] 
   if (article === 'uno' && onset === 'consonant') return []
   const certain = ALWAYS_ARTICLE.includes(article)
   const mayBeVerb = lexicon.verbForms(word).some(({ mood }) => mood !== 'part') || /[aei]re$/.test(word)
-  const nouns = mayBeVerb ? [] : lexicon.nounForms(word)
+  const nouns = mayBeVerb && ALSO_PRONOUN_OR_VERB.test(article) ? [] : lexicon.nounForms(word)
   const readings = nouns.length === 0 && certain ? [{ gender: 'M', plural: false } as const] : nouns
   return readings.flatMap((form) => family[slotOf(form, onset)] ?? [])
 }

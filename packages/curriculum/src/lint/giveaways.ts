@@ -46,10 +46,12 @@ function names(hint: string, option: string, quotedOnly: boolean): boolean {
   return !quotedOnly && phrase(option).trim().length >= 5 && phrase(hint).includes(phrase(option))
 }
 
-/** Lets "di tempo" or "soggetti" count as a mention of a rival option. */
-function mentions(hint: string, option: string): boolean {
-  const last = wordsOf(option).at(-1) ?? option
-  return names(hint, option, false) || (last.length >= 4 && lower(hint).includes(last.slice(0, -1)))
+/** One telling word is enough: "pronomi" mentions the option "Pronome relativo". */
+function mentions(hint: string, option: string, answers: string[]): boolean {
+  const stemsOf = (text: string): string[] =>
+    wordsOf(text).flatMap((word) => (word.length >= 4 ? word.slice(0, -1) : []))
+  const telling = stemsOf(option).filter((stem) => !answers.flatMap(stemsOf).includes(stem))
+  return names(hint, option, false) || telling.some((stem) => stemsOf(hint).includes(stem))
 }
 
 export const hintsKeepTheAnswer: ItemRule = (item, { strings }) =>
@@ -60,7 +62,7 @@ export const hintsKeepTheAnswer: ItemRule = (item, { strings }) =>
         const named = answersOf(item).filter((answer) => names(hint, answer, !isChoiceOrGap(item)))
         const wrong = wrongOptions(item)
         return when(
-          named.length > 0 && wrong.length > 0 && !wrong.some((option) => mentions(hint, option)),
+          named.length > 0 && wrong.length > 0 && !wrong.some((option) => mentions(hint, option, named)),
           `hint "${nameOf(key)}" names the answer ${quote(named)} and no other option`,
         )
       })

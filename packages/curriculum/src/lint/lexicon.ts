@@ -54,7 +54,7 @@ const AUXILIARIES = {
 
 /** Nouns that take either gender, or change it in the plural. The noun list gives each of them only one. */
 const EITHER_GENDER =
-  /(ista|ante|ente|ese|ale|iatra)$|^(atleta|auto|braccio|collega|dito|fine|foto|fronte|labbro|lenzuolo|moto|osso|paio|pilota|radio|uovo)$/
+  /(ista|ante|ente|ese|ale|iatra)$|^(atleta|auto|braccio|ciglio|collega|dito|fine|foto|fronte|labbro|lenzuolo|moto|osso|paio|pilota|radio|sopracciglio|ginocchio|uovo)$/
 
 /** The noun list marks many feminine nouns in -e (voce, azione) as masculine, so "M" needs an ending to back it. */
 function gendersOf(singular: string, listed: NounForm['gender'] | null): NounForm['gender'][] {

@@ -1,11 +1,12 @@
 import { answersOf } from '../items'
 import type { Grade } from '../types'
 import { when, type ItemRule } from './rule'
-import { countWords, hasGapInWord, lower, sentencesOf, solvedPrompt, wordsOf } from './text'
+import { countWords, hasGapInWord, lower, quotedIn, sentencesOf, solvedPrompt, wordsOf } from './text'
 
 const MOST_WORDS: Record<Grade, number> = { 1: 4, 2: 6, 3: 8, 4: 10, 5: 12 }
 /** A question or a statement about a word needs room for grammar terms. */
 const EXTRA_WORDS_FOR_TASK = 3
+const COMMON_WORDS = ['che', 'con', 'del', 'gli', 'non', 'per', 'una', 'uno']
 
 export const sentencesSuitGrade: ItemRule = (item, { grade }) =>
   [item.promptIt, ...item.options].flatMap(sentencesOf).flatMap((sentence) => {
@@ -45,17 +46,19 @@ export const explanationIsPlain: ItemRule = ({ explanationIt }) => [
   ...when(/[→←⇒=+<>/*_|&]/.test(explanationIt), 'explanation has a symbol that a voice cannot read'),
 ]
 
-/** Short words are in every sentence, so they count only when they are the key or all that the item has. */
+/** Words such as "il" and "che" are in every sentence, so they count only as the key or in «…». */
 export const explanationUsesItemWords: ItemRule = (item) => {
-  const words = wordsOf([solvedPrompt(item), item.sayIt ?? '', ...item.options].join(' '))
-  const long = words.filter((word) => word.length > 3)
   const keys = answersOf(item)
-  const own = [...(long.length > 0 ? long : words), ...keys.map(lower), lower(keys.join(''))]
-  const used = wordsOf(item.explanationIt)
-  const marks = keys.filter((key) => !/\p{L}/u.test(key))
+  const text = [solvedPrompt(item), item.sayIt ?? '', ...item.options, keys.join('')].join(' ')
+  const own = [...wordsOf(text), ...item.options.map(lower)]
+  const isTelling = (word: string): boolean =>
+    keys.map(lower).includes(word) ||
+    (word.length > 2 && !COMMON_WORDS.includes(word)) ||
+    own.every((other) => other.length <= 2)
+  const used = [...wordsOf(item.explanationIt).filter(isTelling), ...quotedIn(item.explanationIt).map(lower)]
+  const akin = (a: string, b: string): boolean => a === b || (a.length > 4 && b.includes(a))
   return when(
-    !own.some((word) => used.includes(word)) &&
-      !marks.some((mark) => item.explanationIt.includes(`«${mark}»`)),
+    !used.some((word) => own.some((other) => akin(word, other) || akin(other, word))),
     "explanation uses none of the item's words",
   )
 }
