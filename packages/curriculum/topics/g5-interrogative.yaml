@@ -1,7 +1,7 @@
 title: Pronomi interrogativi ed esclamativi
 order: 2
 picture: red-question-mark
-rule: "«Chi», «che», «quale» e «quanto» sono interrogativi nelle domande ed esclamativi nelle esclamazioni. Da soli sono pronomi. «Che», «quale» e «quanto» con un nome sono aggettivi."
+rule: '«Chi», «che», «quale» e «quanto» sono interrogativi nelle domande ed esclamativi nelle esclamazioni. Da soli sono pronomi. «Che», «quale» e «quanto» con un nome sono aggettivi.'
 example: Quanti siete? Quanti siete! Quanti amici hai?
 instructions:
   name-pronoun-kind: Che tipo di pronome c'è nella frase?
@@ -14,9 +14,9 @@ hints:
   end-mark: Guarda il segno alla fine. La frase chiede qualcosa o mostra un'emozione?
   asks-or-exclaims: Una domanda finisce con «?» e aspetta una risposta. Un'esclamazione finisce con «!».
   unknown: Cerca la parola che sta al posto di quello che si vuole sapere.
-  read-reply: "Leggi la risposta: dice una persona, una cosa, una quantità o una scelta?"
+  read-reply: 'Leggi la risposta: dice una persona, una cosa, una quantità o una scelta?'
   person-or-thing: "«Chi» chiede una persona. «Che cosa» chiede una cosa o un'azione."
-  amount-or-choice: "«Quanto» e «quanti» chiedono una quantità. «Quale» e «quali» chiedono di scegliere."
+  amount-or-choice: '«Quanto» e «quanti» chiedono una quantità. «Quale» e «quali» chiedono di scegliere.'
   next-word: Guarda la parola che fa la domanda o l'esclamazione. Dopo c'è un nome?
   alone-or-with-noun: L'aggettivo accompagna un nome. Il pronome sta da solo, al posto del nome.
 levels:
@@ -29,16 +29,22 @@ levels:
       answer: Interrogativo
       hint: end-mark
       wrongHints: { Esclamativo: asks-or-exclaims }
-      explanation: "«Chi» chiede il nome di una persona: è un pronome interrogativo."
+      explanation: '«Chi» chiede il nome di una persona: è un pronome interrogativo.'
     - id: 102
       type: sort
       instruction: sort-sentences
       prompt: Domanda o esclamazione?
       groups: [Domanda, Esclamazione]
-      options: [Quanti siete!, "Chi bussa?", "Quale vuoi?", Chi si rivede!]
-      answer: ["Chi bussa?", "Quale vuoi?"]
+      options: [Quanti siete!, 'Chi bussa?', 'Quale vuoi?', Chi si rivede!]
+      answer: ['Chi bussa?', 'Quale vuoi?']
       hint: end-mark
-      wrongHints: { Quanti siete!: asks-or-exclaims, "Chi bussa?": asks-or-exclaims, "Quale vuoi?": asks-or-exclaims, Chi si rivede!: asks-or-exclaims }
+      wrongHints:
+        {
+          Quanti siete!: asks-or-exclaims,
+          'Chi bussa?': asks-or-exclaims,
+          'Quale vuoi?': asks-or-exclaims,
+          Chi si rivede!: asks-or-exclaims,
+        }
       explanation: Le frasi con «bussa» e «vuoi» aspettano una risposta. Le altre mostrano sorpresa.
     - id: 103
       type: choice
@@ -48,7 +54,7 @@ levels:
       answer: Esclamativo
       hint: end-mark
       wrongHints: { Interrogativo: asks-or-exclaims }
-      explanation: "«Quante» mostra stupore per le conchiglie: è un pronome esclamativo."
+      explanation: '«Quante» mostra stupore per le conchiglie: è un pronome esclamativo.'
     - id: 104
       type: tapWord
       instruction: tap-interrogative
@@ -56,16 +62,22 @@ levels:
       options: [Chi, viene, al, parco, domani]
       answer: Chi
       hint: unknown
-      explanation: "«Chi» sta al posto della persona che viene al parco."
+      explanation: '«Chi» sta al posto della persona che viene al parco.'
     - id: 105
       type: sort
       instruction: sort-sentences
       prompt: Domanda o esclamazione?
       groups: [Domanda, Esclamazione]
-      options: ["Che cosa leggi?", Quante ne sai!, Quanti ne hai letti!, Ma che dici!]
-      answer: ["Che cosa leggi?"]
+      options: ['Che cosa leggi?', Quante ne sai!, Quanti ne hai letti!, Ma che dici!]
+      answer: ['Che cosa leggi?']
       hint: end-mark
-      wrongHints: { "Che cosa leggi?": asks-or-exclaims, Quante ne sai!: asks-or-exclaims, Quanti ne hai letti!: asks-or-exclaims, Ma che dici!: asks-or-exclaims }
+      wrongHints:
+        {
+          'Che cosa leggi?': asks-or-exclaims,
+          Quante ne sai!: asks-or-exclaims,
+          Quanti ne hai letti!: asks-or-exclaims,
+          Ma che dici!: asks-or-exclaims,
+        }
       explanation: Solo la frase con «leggi» aspetta una risposta. Le altre mostrano stupore.
     - id: 106
       type: trueFalse
@@ -73,7 +85,7 @@ levels:
       prompt: In «Quale preferisci?» c'è un pronome interrogativo.
       answer: Vero
       hint: end-mark
-      explanation: "«Quale» chiede di scegliere e aspetta una risposta: è interrogativo."
+      explanation: '«Quale» chiede di scegliere e aspetta una risposta: è interrogativo.'
     - id: 107
       type: choice
       instruction: name-pronoun-kind
@@ -82,7 +94,7 @@ levels:
       answer: Esclamativo
       hint: end-mark
       wrongHints: { Interrogativo: asks-or-exclaims }
-      explanation: "«Chi» mostra sorpresa e non aspetta una risposta: è un pronome esclamativo."
+      explanation: '«Chi» mostra sorpresa e non aspetta una risposta: è un pronome esclamativo.'
     - id: 108
       type: tapWord
       instruction: tap-interrogative
@@ -90,16 +102,22 @@ levels:
       options: [Tra, queste, magliette, quale, scegli]
       answer: quale
       hint: unknown
-      explanation: "«Quale» sta al posto della maglietta da scegliere e fa la domanda."
+      explanation: '«Quale» sta al posto della maglietta da scegliere e fa la domanda.'
     - id: 109
       type: sort
       instruction: sort-sentences
       prompt: Domanda o esclamazione?
       groups: [Domanda, Esclamazione]
-      options: ["Quali compri?", Quanti sono caduti!, "Quanti restano?", "Chi ha vinto?"]
-      answer: ["Quali compri?", "Quanti restano?", "Chi ha vinto?"]
+      options: ['Quali compri?', Quanti sono caduti!, 'Quanti restano?', 'Chi ha vinto?']
+      answer: ['Quali compri?', 'Quanti restano?', 'Chi ha vinto?']
       hint: end-mark
-      wrongHints: { "Quali compri?": asks-or-exclaims, Quanti sono caduti!: asks-or-exclaims, "Quanti restano?": asks-or-exclaims, "Chi ha vinto?": asks-or-exclaims }
+      wrongHints:
+        {
+          'Quali compri?': asks-or-exclaims,
+          Quanti sono caduti!: asks-or-exclaims,
+          'Quanti restano?': asks-or-exclaims,
+          'Chi ha vinto?': asks-or-exclaims,
+        }
       explanation: La frase con «caduti» mostra stupore. Le altre tre aspettano una risposta.
     - id: 110
       type: trueFalse
@@ -107,16 +125,16 @@ levels:
       prompt: In «Quanti ne hai mangiati!» c'è un pronome interrogativo.
       answer: Falso
       hint: end-mark
-      explanation: "«Quanti» qui mostra stupore e non chiede un numero: è esclamativo."
+      explanation: '«Quanti» qui mostra stupore e non chiede un numero: è esclamativo.'
     - id: 111
       type: choice
       instruction: choose-sentence
       prompt: Quale frase ha un pronome esclamativo?
-      options: ["Quante sono arrivate?", Quante sono arrivate!]
+      options: ['Quante sono arrivate?', Quante sono arrivate!]
       answer: Quante sono arrivate!
       hint: end-mark
-      wrongHints: { "Quante sono arrivate?": asks-or-exclaims }
-      explanation: "Con il punto esclamativo, «quante» mostra stupore: è un pronome esclamativo."
+      wrongHints: { 'Quante sono arrivate?': asks-or-exclaims }
+      explanation: 'Con il punto esclamativo, «quante» mostra stupore: è un pronome esclamativo.'
     - id: 112
       type: tapWord
       instruction: tap-interrogative
@@ -124,7 +142,7 @@ levels:
       options: [Con, chi, parla, la, maestra]
       answer: chi
       hint: unknown
-      explanation: "«Chi» sta al posto della persona che parla con la maestra."
+      explanation: '«Chi» sta al posto della persona che parla con la maestra.'
   2:
     - id: 201
       type: gapDrag
@@ -134,7 +152,7 @@ levels:
       answer: Chi
       hint: read-reply
       wrongHints: { Quanto: amount-or-choice, Che cosa: person-or-thing }
-      explanation: "La zia è una persona: la domanda comincia con «chi»."
+      explanation: 'La zia è una persona: la domanda comincia con «chi».'
     - id: 202
       type: gapDrag
       instruction: complete-question
@@ -143,7 +161,7 @@ levels:
       answer: Che cosa
       hint: read-reply
       wrongHints: { Chi: person-or-thing, Quanti: amount-or-choice }
-      explanation: "Una spremuta è una cosa: la domanda comincia con «che cosa»."
+      explanation: 'Una spremuta è una cosa: la domanda comincia con «che cosa».'
     - id: 203
       type: gapDrag
       instruction: complete-question
@@ -152,16 +170,17 @@ levels:
       answer: Quanti
       hint: read-reply
       wrongHints: { Chi: person-or-thing, Quali: amount-or-choice }
-      explanation: "Ventidue è una quantità: la domanda comincia con «quanti»."
+      explanation: 'Ventidue è una quantità: la domanda comincia con «quanti».'
     - id: 204
       type: choice
       instruction: choose-question
       prompt: Ho incontrato Samir.
-      options: ["Quanti ne hai incontrati?", "Chi hai incontrato?", "Che cosa hai incontrato?"]
+      options: ['Quanti ne hai incontrati?', 'Chi hai incontrato?', 'Che cosa hai incontrato?']
       answer: Chi hai incontrato?
       hint: read-reply
-      wrongHints: { "Quanti ne hai incontrati?": amount-or-choice, "Che cosa hai incontrato?": person-or-thing }
-      explanation: "Samir è una persona: per saperlo si chiede «chi»."
+      wrongHints:
+        { 'Quanti ne hai incontrati?': amount-or-choice, 'Che cosa hai incontrato?': person-or-thing }
+      explanation: 'Samir è una persona: per saperlo si chiede «chi».'
     - id: 205
       type: gapDrag
       instruction: complete-question
@@ -170,7 +189,7 @@ levels:
       answer: Quale
       hint: read-reply
       wrongHints: { Quanto: amount-or-choice }
-      explanation: "«Quello blu» è una scelta tra due cose: la domanda comincia con «quale»."
+      explanation: '«Quello blu» è una scelta tra due cose: la domanda comincia con «quale».'
     - id: 206
       type: gapDrag
       instruction: complete-question
@@ -179,16 +198,16 @@ levels:
       answer: chi
       hint: read-reply
       wrongHints: { che cosa: person-or-thing, quanti: amount-or-choice }
-      explanation: "Il cugino è una persona: si chiede «con chi»."
+      explanation: 'Il cugino è una persona: si chiede «con chi».'
     - id: 207
       type: choice
       instruction: choose-question
       prompt: Di uova ne servono tre.
-      options: ["Quali servono?", "A chi servono?", "Quante ne servono?"]
+      options: ['Quali servono?', 'A chi servono?', 'Quante ne servono?']
       answer: Quante ne servono?
       hint: read-reply
-      wrongHints: { "Quali servono?": amount-or-choice, "A chi servono?": person-or-thing }
-      explanation: "Tre è una quantità: per saperla si chiede «quante»."
+      wrongHints: { 'Quali servono?': amount-or-choice, 'A chi servono?': person-or-thing }
+      explanation: 'Tre è una quantità: per saperla si chiede «quante».'
     - id: 208
       type: gapDrag
       instruction: complete-question
@@ -202,11 +221,11 @@ levels:
       type: choice
       instruction: choose-question
       prompt: Nel cassetto c'è una torcia.
-      options: ["Chi c'è nel cassetto?", "Che cosa c'è nel cassetto?", "Quante sono nel cassetto?"]
+      options: ["Chi c'è nel cassetto?", "Che cosa c'è nel cassetto?", 'Quante sono nel cassetto?']
       answer: Che cosa c'è nel cassetto?
       hint: read-reply
-      wrongHints: { "Chi c'è nel cassetto?": person-or-thing, "Quante sono nel cassetto?": amount-or-choice }
-      explanation: "La torcia è una cosa: per saperlo si chiede «che cosa»."
+      wrongHints: { "Chi c'è nel cassetto?": person-or-thing, 'Quante sono nel cassetto?': amount-or-choice }
+      explanation: 'La torcia è una cosa: per saperlo si chiede «che cosa».'
     - id: 210
       type: gapDrag
       instruction: complete-question
@@ -215,16 +234,16 @@ levels:
       answer: Quanto
       hint: read-reply
       wrongHints: { Quale: amount-or-choice, Chi: person-or-thing }
-      explanation: "Mezzo chilo è una quantità: la domanda comincia con «quanto»."
+      explanation: 'Mezzo chilo è una quantità: la domanda comincia con «quanto».'
     - id: 211
       type: choice
       instruction: choose-question
       prompt: I miei guanti sono quelli a righe.
-      options: ["Quali sono i tuoi?", "Quanti sono i tuoi?", "Chi sono i tuoi?"]
+      options: ['Quali sono i tuoi?', 'Quanti sono i tuoi?', 'Chi sono i tuoi?']
       answer: Quali sono i tuoi?
       hint: read-reply
-      wrongHints: { "Quanti sono i tuoi?": amount-or-choice, "Chi sono i tuoi?": person-or-thing }
-      explanation: "«Quelli a righe» indica alcuni guanti tra tanti: si chiede «quali»."
+      wrongHints: { 'Quanti sono i tuoi?': amount-or-choice, 'Chi sono i tuoi?': person-or-thing }
+      explanation: '«Quelli a righe» indica alcuni guanti tra tanti: si chiede «quali».'
     - id: 212
       type: gapDrag
       instruction: complete-question
@@ -233,7 +252,7 @@ levels:
       answer: chi
       hint: read-reply
       wrongHints: { che cosa: person-or-thing }
-      explanation: "Irene è la persona che possiede la felpa: si chiede «di chi»."
+      explanation: 'Irene è la persona che possiede la felpa: si chiede «di chi».'
   3:
     - id: 301
       type: choice
@@ -243,7 +262,7 @@ levels:
       answer: Aggettivo interrogativo
       hint: next-word
       wrongHints: { Pronome interrogativo: alone-or-with-noun }
-      explanation: "«Quale» accompagna il nome «strada»: è un aggettivo interrogativo."
+      explanation: '«Quale» accompagna il nome «strada»: è un aggettivo interrogativo.'
     - id: 302
       type: choice
       instruction: name-first-word
@@ -252,17 +271,23 @@ levels:
       answer: Pronome interrogativo
       hint: next-word
       wrongHints: { Aggettivo interrogativo: alone-or-with-noun }
-      explanation: "«Chi» sta da solo, al posto di un nome: è un pronome interrogativo."
+      explanation: '«Chi» sta da solo, al posto di un nome: è un pronome interrogativo.'
     - id: 303
       type: sort
       instruction: sort-by-first-word
       prompt: Pronome o aggettivo?
       groups: [Pronome, Aggettivo]
-      options: ["Che ore sono?", "Chi canta?", "Quale prendi?", "Quanti anni hai?"]
-      answer: ["Chi canta?", "Quale prendi?"]
+      options: ['Che ore sono?', 'Chi canta?', 'Quale prendi?', 'Quanti anni hai?']
+      answer: ['Chi canta?', 'Quale prendi?']
       hint: next-word
-      wrongHints: { "Che ore sono?": alone-or-with-noun, "Chi canta?": alone-or-with-noun, "Quale prendi?": alone-or-with-noun, "Quanti anni hai?": alone-or-with-noun }
-      explanation: "«Chi» e «quale» stanno da soli. «Che» e «quanti» accompagnano «ore» e «anni»."
+      wrongHints:
+        {
+          'Che ore sono?': alone-or-with-noun,
+          'Chi canta?': alone-or-with-noun,
+          'Quale prendi?': alone-or-with-noun,
+          'Quanti anni hai?': alone-or-with-noun,
+        }
+      explanation: '«Chi» e «quale» stanno da soli. «Che» e «quanti» accompagnano «ore» e «anni».'
     - id: 304
       type: choice
       instruction: name-first-word
@@ -278,26 +303,36 @@ levels:
       prompt: In «Che musica ascolti?», «che» è un pronome.
       answer: Falso
       hint: next-word
-      explanation: "«Che» accompagna il nome «musica»: è un aggettivo interrogativo."
+      explanation: '«Che» accompagna il nome «musica»: è un aggettivo interrogativo.'
     - id: 306
       type: choice
       instruction: choose-sentence
       prompt: In quale frase «quanti» è un pronome?
-      options: ["Quanti alunni vanno in gita?", "Quanti vanno in gita?", "Quanti panini porti in gita?"]
+      options: ['Quanti alunni vanno in gita?', 'Quanti vanno in gita?', 'Quanti panini porti in gita?']
       answer: Quanti vanno in gita?
       hint: next-word
-      wrongHints: { "Quanti alunni vanno in gita?": alone-or-with-noun, "Quanti panini porti in gita?": alone-or-with-noun }
-      explanation: "Davanti a «vanno», «quanti» sta da solo, al posto di un nome: è un pronome."
+      wrongHints:
+        {
+          'Quanti alunni vanno in gita?': alone-or-with-noun,
+          'Quanti panini porti in gita?': alone-or-with-noun,
+        }
+      explanation: 'Davanti a «vanno», «quanti» sta da solo, al posto di un nome: è un pronome.'
     - id: 307
       type: sort
       instruction: sort-by-first-word
       prompt: Pronome o aggettivo?
       groups: [Pronome, Aggettivo]
-      options: [Quanti siamo!, Quanta neve!, "Quali colori usi?", Che vento!]
+      options: [Quanti siamo!, Quanta neve!, 'Quali colori usi?', Che vento!]
       answer: [Quanti siamo!]
       hint: next-word
-      wrongHints: { Quanti siamo!: alone-or-with-noun, Quanta neve!: alone-or-with-noun, "Quali colori usi?": alone-or-with-noun, Che vento!: alone-or-with-noun }
-      explanation: "«Quanti» sta da solo. Le altre parole accompagnano «vento», «neve» e «colori»."
+      wrongHints:
+        {
+          Quanti siamo!: alone-or-with-noun,
+          Quanta neve!: alone-or-with-noun,
+          'Quali colori usi?': alone-or-with-noun,
+          Che vento!: alone-or-with-noun,
+        }
+      explanation: '«Quanti» sta da solo. Le altre parole accompagnano «vento», «neve» e «colori».'
     - id: 308
       type: choice
       instruction: name-first-word
@@ -318,21 +353,28 @@ levels:
       type: choice
       instruction: choose-sentence
       prompt: In quale frase «che» è un aggettivo?
-      options: ["Che gioco facciamo?", "Che facciamo dopo cena?", "Che succede in cortile?"]
+      options: ['Che gioco facciamo?', 'Che facciamo dopo cena?', 'Che succede in cortile?']
       answer: Che gioco facciamo?
       hint: next-word
-      wrongHints: { "Che facciamo dopo cena?": alone-or-with-noun, "Che succede in cortile?": alone-or-with-noun }
-      explanation: "«Che» accompagna il nome «gioco»: lì è un aggettivo."
+      wrongHints:
+        { 'Che facciamo dopo cena?': alone-or-with-noun, 'Che succede in cortile?': alone-or-with-noun }
+      explanation: '«Che» accompagna il nome «gioco»: lì è un aggettivo.'
     - id: 311
       type: sort
       instruction: sort-by-first-word
       prompt: Pronome o aggettivo?
       groups: [Pronome, Aggettivo]
-      options: ["Quante partono?", "Chi manca?", "Che vuoi?", "Quale autobus passa?"]
-      answer: ["Quante partono?", "Chi manca?", "Che vuoi?"]
+      options: ['Quante partono?', 'Chi manca?', 'Che vuoi?', 'Quale autobus passa?']
+      answer: ['Quante partono?', 'Chi manca?', 'Che vuoi?']
       hint: next-word
-      wrongHints: { "Quante partono?": alone-or-with-noun, "Chi manca?": alone-or-with-noun, "Che vuoi?": alone-or-with-noun, "Quale autobus passa?": alone-or-with-noun }
-      explanation: "«Quale» accompagna il nome «autobus». «Che», «chi» e «quante» stanno da soli."
+      wrongHints:
+        {
+          'Quante partono?': alone-or-with-noun,
+          'Chi manca?': alone-or-with-noun,
+          'Che vuoi?': alone-or-with-noun,
+          'Quale autobus passa?': alone-or-with-noun,
+        }
+      explanation: '«Quale» accompagna il nome «autobus». «Che», «chi» e «quante» stanno da soli.'
     - id: 312
       type: choice
       instruction: name-first-word
@@ -341,4 +383,4 @@ levels:
       answer: Aggettivo interrogativo
       hint: next-word
       wrongHints: { Pronome interrogativo: alone-or-with-noun, Aggettivo esclamativo: asks-or-exclaims }
-      explanation: "«Quanta» accompagna «farina» in una domanda: è un aggettivo interrogativo."
+      explanation: '«Quanta» accompagna «farina» in una domanda: è un aggettivo interrogativo.'

@@ -11,7 +11,7 @@ instructions:
   tap-participle: Tocca il participio.
   sort-verbs: Metti ogni verbo nel suo gruppo.
 hints:
-  ending: "Guarda le ultime lettere del verbo: sono diverse per ogni modo indefinito."
+  ending: 'Guarda le ultime lettere del verbo: sono diverse per ogni modo indefinito.'
   infinitive: L'infinito presente finisce in «-are», «-ere» o «-ire».
   gerund: Il gerundio presente finisce in «-ando» o «-endo».
   participle: Il participio passato finisce spesso in «-ato», «-uto», «-ito» e può seguire «ho».
@@ -29,7 +29,7 @@ levels:
       answer: Infinito
       hint: ending
       wrongHints: { Gerundio: gerund }
-      explanation: "«Nuotare» finisce in «-are»: è un infinito."
+      explanation: '«Nuotare» finisce in «-are»: è un infinito.'
     - id: 102
       type: choice
       instruction: name-mood
@@ -38,7 +38,7 @@ levels:
       answer: Gerundio
       hint: ending
       wrongHints: { Infinito: infinitive }
-      explanation: "«Fischiettando» finisce in «-ando»: è un gerundio."
+      explanation: '«Fischiettando» finisce in «-ando»: è un gerundio.'
     - id: 103
       type: sort
       instruction: sort-verbs
@@ -48,7 +48,7 @@ levels:
       answer: [saltare, dormire]
       hint: ending
       wrongHints: { saltare: infinitive, parlando: gerund, dormire: infinitive, ridendo: gerund }
-      explanation: "«Saltare» e «dormire» sono infiniti. «Ridendo» e «parlando» sono gerundi."
+      explanation: '«Saltare» e «dormire» sono infiniti. «Ridendo» e «parlando» sono gerundi.'
     - id: 104
       type: tapWord
       instruction: tap-infinitive
@@ -66,7 +66,7 @@ levels:
       answer: ascoltando
       hint: gerund
       wrongHints: { cucina: has-person }
-      explanation: "«Ascoltando» finisce in «-ando»: è il gerundio di «ascoltare»."
+      explanation: '«Ascoltando» finisce in «-ando»: è il gerundio di «ascoltare».'
     - id: 106
       type: sort
       instruction: sort-verbs
@@ -76,7 +76,7 @@ levels:
       answer: [scrivere]
       hint: ending
       wrongHints: { scrivere: infinitive, correndo: gerund, giocando: gerund, aprendo: gerund }
-      explanation: "«Scrivere» è un infinito. «Aprendo», «giocando» e «correndo» sono gerundi."
+      explanation: '«Scrivere» è un infinito. «Aprendo», «giocando» e «correndo» sono gerundi.'
     - id: 107
       type: choice
       instruction: choose-word
@@ -85,14 +85,14 @@ levels:
       answer: partendo
       hint: gerund
       wrongHints: { partiamo: has-person, partivano: has-person }
-      explanation: "«Partendo» finisce in «-endo»: è il gerundio di «partire»."
+      explanation: '«Partendo» finisce in «-endo»: è il gerundio di «partire».'
     - id: 108
       type: trueFalse
       instruction: true-false
       prompt: "«Costruire» è un verbo all'infinito."
       answer: Vero
       hint: ending
-      explanation: "«Costruire» finisce in «-ire»: è un infinito."
+      explanation: '«Costruire» finisce in «-ire»: è un infinito.'
     - id: 109
       type: tapWord
       instruction: tap-gerund
@@ -101,7 +101,7 @@ levels:
       answer: Scendendo
       hint: gerund
       wrongHints: { saluto: has-person }
-      explanation: "«Scendendo» finisce in «-endo»: è il gerundio di «scendere»."
+      explanation: '«Scendendo» finisce in «-endo»: è il gerundio di «scendere».'
     - id: 110
       type: sort
       instruction: sort-verbs
@@ -111,7 +111,7 @@ levels:
       answer: [volare, capire, prendere]
       hint: ending
       wrongHints: { volare: infinitive, vendendo: gerund, capire: infinitive, prendere: infinitive }
-      explanation: "«Volare», «prendere» e «capire» sono infiniti. «Vendendo» è un gerundio."
+      explanation: '«Volare», «prendere» e «capire» sono infiniti. «Vendendo» è un gerundio.'
     - id: 111
       type: trueFalse
       instruction: true-false
@@ -132,12 +132,12 @@ levels:
     - id: 201
       type: choice
       instruction: name-mood
-      prompt: "«Finito» il compito, Elia esce in cortile."
+      prompt: '«Finito» il compito, Elia esce in cortile.'
       options: [Infinito, Participio, Gerundio]
       answer: Participio
       hint: ending
       wrongHints: { Infinito: infinitive, Gerundio: gerund }
-      explanation: "«Finito» termina in «-ito»: è il participio passato di «finire»."
+      explanation: '«Finito» termina in «-ito»: è il participio passato di «finire».'
     - id: 202
       type: tapWord
       instruction: tap-participle
@@ -146,16 +146,16 @@ levels:
       answer: piantato
       hint: participle
       wrongHints: { Abbiamo: has-person }
-      explanation: "«Piantato» finisce in «-ato» e segue «abbiamo»: è un participio passato."
+      explanation: '«Piantato» finisce in «-ato» e segue «abbiamo»: è un participio passato.'
     - id: 203
       type: choice
       instruction: name-mood
-      prompt: "«Mescolando» il giallo e il blu ottieni il verde."
+      prompt: '«Mescolando» il giallo e il blu ottieni il verde.'
       options: [Infinito, Participio, Gerundio]
       answer: Gerundio
       hint: ending
       wrongHints: { Infinito: infinitive, Participio: participle }
-      explanation: "«Mescolando» finisce in «-ando»: è il gerundio di «mescolare»."
+      explanation: '«Mescolando» finisce in «-ando»: è il gerundio di «mescolare».'
     - id: 204
       type: choice
       instruction: name-mood
@@ -164,7 +164,7 @@ levels:
       answer: Infinito
       hint: ending
       wrongHints: { Participio: participle, Gerundio: gerund }
-      explanation: "«Uscire» finisce in «-ire»: è un infinito."
+      explanation: '«Uscire» finisce in «-ire»: è un infinito.'
     - id: 205
       type: tapWord
       instruction: tap-participle
@@ -173,7 +173,7 @@ levels:
       answer: ricevuto
       hint: participle
       wrongHints: { Aprendo: gerund, ho: has-person }
-      explanation: "«Ricevuto» è il participio passato di «ricevere». «Aprendo» è un gerundio."
+      explanation: '«Ricevuto» è il participio passato di «ricevere». «Aprendo» è un gerundio.'
     - id: 206
       type: gapDrag
       instruction: gap-word
@@ -186,12 +186,12 @@ levels:
     - id: 207
       type: choice
       instruction: name-mood
-      prompt: "«Arrivati» in cima, guardiamo il panorama."
+      prompt: '«Arrivati» in cima, guardiamo il panorama.'
       options: [Infinito, Participio, Gerundio]
       answer: Participio
       hint: ending
       wrongHints: { Infinito: infinitive, Gerundio: gerund }
-      explanation: "«Arrivati» è il participio passato di «arrivare», al plurale."
+      explanation: '«Arrivati» è il participio passato di «arrivare», al plurale.'
     - id: 208
       type: gapDrag
       instruction: gap-word
@@ -209,7 +209,7 @@ levels:
       answer: usciti
       hint: participle
       wrongHints: { arrivare: infinitive, siamo: has-person, correndo: gerund }
-      explanation: "«Usciti» è un participio. «Arrivare» è un infinito e «correndo» è un gerundio."
+      explanation: '«Usciti» è un participio. «Arrivare» è un infinito e «correndo» è un gerundio.'
     - id: 210
       type: choice
       instruction: choose-sentence
@@ -218,7 +218,7 @@ levels:
       answer: Pietro ha colorato i sassi.
       hint: participle
       wrongHints: { Pietro ama dipingere i sassi.: infinitive, Pietro canta lavando i sassi.: gerund }
-      explanation: "«Colorato» finisce in «-ato» e segue «ha»: è un participio passato."
+      explanation: '«Colorato» finisce in «-ato» e segue «ha»: è un participio passato.'
     - id: 211
       type: gapDrag
       instruction: gap-word
@@ -231,12 +231,12 @@ levels:
     - id: 212
       type: choice
       instruction: name-mood
-      prompt: "«Letta» la ricetta, il papà pesa la farina."
+      prompt: '«Letta» la ricetta, il papà pesa la farina.'
       options: [Infinito, Participio, Gerundio]
       answer: Participio
       hint: ending
       wrongHints: { Infinito: infinitive, Gerundio: gerund }
-      explanation: "«Letta» è il participio passato di «leggere», come in «ho letto»."
+      explanation: '«Letta» è il participio passato di «leggere», come in «ho letto».'
   3:
     - id: 301
       type: sort
@@ -246,7 +246,8 @@ levels:
       options: [avendo bevuto, bevendo, avere mangiato, mangiare]
       answer: [bevendo, mangiare]
       hint: count-words
-      wrongHints: { avendo bevuto: one-or-two, bevendo: one-or-two, avere mangiato: one-or-two, mangiare: one-or-two }
+      wrongHints:
+        { avendo bevuto: one-or-two, bevendo: one-or-two, avere mangiato: one-or-two, mangiare: one-or-two }
       explanation: "«Mangiare» e «bevendo» sono al presente. Con l'ausiliare sono al passato."
     - id: 302
       type: choice
@@ -256,7 +257,7 @@ levels:
       answer: Gerundio passato
       hint: count-words
       wrongHints: { Gerundio presente: one-or-two, Infinito passato: auxiliary }
-      explanation: "«Avendo» più il participio «studiato» forma il gerundio passato."
+      explanation: '«Avendo» più il participio «studiato» forma il gerundio passato.'
     - id: 303
       type: choice
       instruction: name-mood-and-tense
@@ -274,7 +275,7 @@ levels:
       answer: essendo tornato
       hint: count-words
       wrongHints: { tornando: one-or-two, essere tornato: auxiliary }
-      explanation: "Il gerundio passato è «essendo tornato»: ausiliare al gerundio più participio."
+      explanation: 'Il gerundio passato è «essendo tornato»: ausiliare al gerundio più participio.'
     - id: 305
       type: sort
       instruction: sort-verbs
@@ -283,8 +284,9 @@ levels:
       options: [salendo, avendo capito, essere entrato, avere riso]
       answer: [salendo]
       hint: count-words
-      wrongHints: { salendo: one-or-two, avendo capito: one-or-two, essere entrato: one-or-two, avere riso: one-or-two }
-      explanation: "«Salendo» è al presente. Le forme con «essere», «avendo» e «avere» sono al passato."
+      wrongHints:
+        { salendo: one-or-two, avendo capito: one-or-two, essere entrato: one-or-two, avere riso: one-or-two }
+      explanation: '«Salendo» è al presente. Le forme con «essere», «avendo» e «avere» sono al passato.'
     - id: 306
       type: choice
       instruction: name-mood-and-tense
@@ -293,14 +295,14 @@ levels:
       answer: Gerundio presente
       hint: count-words
       wrongHints: { Gerundio passato: one-or-two, Infinito presente: infinitive }
-      explanation: "«Camminando» è una parola sola e finisce in «-ando»: è un gerundio presente."
+      explanation: '«Camminando» è una parola sola e finisce in «-ando»: è un gerundio presente.'
     - id: 307
       type: trueFalse
       instruction: true-false
       prompt: In «Dopo avere cenato, leggo» c'è un infinito passato.
       answer: Vero
       hint: count-words
-      explanation: "«Avere cenato» è un infinito passato: «avere» più il participio «cenato»."
+      explanation: '«Avere cenato» è un infinito passato: «avere» più il participio «cenato».'
     - id: 308
       type: choice
       instruction: choose-answer
@@ -318,7 +320,8 @@ levels:
       options: [chiudere, essendo uscito, scoprire, sognando]
       answer: [chiudere, scoprire, sognando]
       hint: count-words
-      wrongHints: { chiudere: one-or-two, essendo uscito: one-or-two, scoprire: one-or-two, sognando: one-or-two }
+      wrongHints:
+        { chiudere: one-or-two, essendo uscito: one-or-two, scoprire: one-or-two, sognando: one-or-two }
       explanation: "Solo «essendo uscito» ha l'ausiliare: è al passato. Gli altri sono al presente."
     - id: 310
       type: trueFalse
@@ -331,11 +334,17 @@ levels:
       type: choice
       instruction: choose-sentence
       prompt: In quale frase c'è un infinito passato?
-      options: [Spero di trovare presto le chiavi., "Avendo trovato le chiavi, entro.", Credo di avere trovato le chiavi.]
+      options:
+        [
+          Spero di trovare presto le chiavi.,
+          'Avendo trovato le chiavi, entro.',
+          Credo di avere trovato le chiavi.,
+        ]
       answer: Credo di avere trovato le chiavi.
       hint: count-words
-      wrongHints: { Spero di trovare presto le chiavi.: one-or-two, "Avendo trovato le chiavi, entro.": auxiliary }
-      explanation: "«Avere trovato» è un infinito passato: «avere» più il participio «trovato»."
+      wrongHints:
+        { Spero di trovare presto le chiavi.: one-or-two, 'Avendo trovato le chiavi, entro.': auxiliary }
+      explanation: '«Avere trovato» è un infinito passato: «avere» più il participio «trovato».'
     - id: 312
       type: choice
       instruction: name-mood-and-tense
@@ -344,4 +353,4 @@ levels:
       answer: Infinito presente
       hint: count-words
       wrongHints: { Infinito passato: one-or-two, Gerundio presente: gerund }
-      explanation: "«Rispondere» è una parola sola e finisce in «-ere»: è un infinito presente."
+      explanation: '«Rispondere» è una parola sola e finisce in «-ere»: è un infinito presente.'
