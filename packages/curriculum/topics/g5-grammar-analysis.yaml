@@ -264,14 +264,14 @@ levels:
       options:
         [
           'Nome comune di animale, femminile, plurale',
-          'Nome proprio di animale, femminile, plurale',
+          'Nome comune di animale, maschile, plurale',
           'Nome comune di animale, femminile, singolare',
         ]
       answer: Nome comune di animale, femminile, plurale
       hint: each-part
       wrongHints:
         {
-          'Nome proprio di animale, femminile, plurale': word-job,
+          'Nome comune di animale, maschile, plurale': gender-number,
           'Nome comune di animale, femminile, singolare': gender-number,
         }
       explanation: "«Giraffe» indica animali qualsiasi e ha l'articolo «le»: comune, femminile, plurale."

@@ -17,7 +17,7 @@ hints:
   read-reply: 'Leggi la risposta: dice una persona, una cosa, una quantità o una scelta?'
   person-or-thing: "«Chi» chiede una persona. «Che cosa» chiede una cosa o un'azione."
   amount-or-choice: '«Quanto» e «quanti» chiedono una quantità. «Quale» e «quali» chiedono di scegliere.'
-  next-word: Guarda la parola che fa la domanda o l'esclamazione. Dopo c'è un nome?
+  next-word: Guarda la parola che fa la domanda o l'esclamazione. Subito dopo c'è un nome?
   alone-or-with-noun: L'aggettivo accompagna un nome. Il pronome sta da solo, al posto del nome.
 levels:
   1:
@@ -35,7 +35,7 @@ levels:
       instruction: sort-sentences
       prompt: Domanda o esclamazione?
       groups: [Domanda, Esclamazione]
-      options: [Quanti siete!, 'Chi bussa?', 'Quale vuoi?', Chi si rivede!]
+      options: [Quanti siete!, 'Chi bussa?', 'Quale vuoi?', Quante ne vedo!]
       answer: ['Chi bussa?', 'Quale vuoi?']
       hint: end-mark
       wrongHints:
@@ -43,7 +43,7 @@ levels:
           Quanti siete!: asks-or-exclaims,
           'Chi bussa?': asks-or-exclaims,
           'Quale vuoi?': asks-or-exclaims,
-          Chi si rivede!: asks-or-exclaims,
+          Quante ne vedo!: asks-or-exclaims,
         }
       explanation: Le frasi con «bussa» e «vuoi» aspettano una risposta. Le altre mostrano sorpresa.
     - id: 103
@@ -68,13 +68,13 @@ levels:
       instruction: sort-sentences
       prompt: Domanda o esclamazione?
       groups: [Domanda, Esclamazione]
-      options: ['Che cosa leggi?', Quante ne sai!, Quanti ne hai letti!, Ma che dici!]
+      options: ['Che cosa leggi?', Quante ne porti!, Quanti ne hai letti!, Ma che dici!]
       answer: ['Che cosa leggi?']
       hint: end-mark
       wrongHints:
         {
           'Che cosa leggi?': asks-or-exclaims,
-          Quante ne sai!: asks-or-exclaims,
+          Quante ne porti!: asks-or-exclaims,
           Quanti ne hai letti!: asks-or-exclaims,
           Ma che dici!: asks-or-exclaims,
         }
@@ -89,7 +89,7 @@ levels:
     - id: 107
       type: choice
       instruction: name-pronoun-kind
-      prompt: Oh, chi si vede!
+      prompt: Oh, chi è arrivato!
       options: [Interrogativo, Esclamativo]
       answer: Esclamativo
       hint: end-mark
@@ -142,7 +142,7 @@ levels:
       options: [Con, chi, parla, la, maestra]
       answer: chi
       hint: unknown
-      explanation: '«Chi» sta al posto della persona che parla con la maestra.'
+      explanation: '«Chi» sta al posto della persona con cui parla la maestra.'
   2:
     - id: 201
       type: gapDrag

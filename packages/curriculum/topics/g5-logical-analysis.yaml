@@ -264,8 +264,8 @@ levels:
       prompt: In cortile i bambini lanciano la palla.
       options: [In cortile, i bambini, lanciano, la palla]
       answer: la palla
-      hint: verb-first
-      wrongHints: { In cortile: where-when-why, i bambini: subject-or-object }
+      hint: subject-or-object
+      wrongHints: { In cortile: where-when-why, i bambini: verb-first }
       explanation: Lanciano che cosa? «La palla» è il complemento oggetto.
     - id: 303
       type: choice
@@ -326,14 +326,7 @@ levels:
       groups: [Compagnia, Mezzo]
       options: [Viaggio con il treno, Pago con le monete, Scrivo con la penna, Gioco con Elia]
       answer: [Gioco con Elia]
-      hint: ask-question
-      wrongHints:
-        {
-          Viaggio con il treno: which-link,
-          Pago con le monete: which-link,
-          Scrivo con la penna: which-link,
-          Gioco con Elia: which-link,
-        }
+      hint: which-link
       explanation: Elia è una persona che fa compagnia. Treno, penna e monete sono mezzi.
     - id: 309
       type: choice
@@ -368,6 +361,6 @@ levels:
       prompt: Ogni sera ascolto «una fiaba».
       options: [Soggetto, Complemento di tempo, Complemento oggetto]
       answer: Complemento oggetto
-      hint: verb-first
-      wrongHints: { Soggetto: subject-or-object, Complemento di tempo: where-when-why }
+      hint: subject-or-object
+      wrongHints: { Soggetto: verb-first, Complemento di tempo: where-when-why }
       explanation: Ascolto che cosa? «Una fiaba» è l'oggetto, e il soggetto sottinteso è «io».

@@ -15,6 +15,7 @@ hints:
   infinitive: L'infinito presente finisce in «-are», «-ere» o «-ire».
   gerund: Il gerundio presente finisce in «-ando» o «-endo».
   participle: Il participio passato finisce spesso in «-ato», «-uto», «-ito» e può seguire «ho».
+  verb-before: "«Avere» va con il participio, «stare» con il gerundio, «dovere» con l'infinito."
   has-person: Questo verbo ha una persona, come «io» o «noi». I modi indefiniti no.
   count-words: Conta le parole del verbo per il tempo. Guarda come finisce la prima per il modo.
   one-or-two: Infinito e gerundio hanno una parola al presente e due parole al passato.
@@ -168,12 +169,12 @@ levels:
     - id: 205
       type: tapWord
       instruction: tap-participle
-      prompt: Aprendo la porta, ho ricevuto una sorpresa.
-      options: [Aprendo, la, porta, ho, ricevuto, una, sorpresa]
+      prompt: Tornando a casa, ho ricevuto un messaggio.
+      options: [Tornando, a, casa, ho, ricevuto, un, messaggio]
       answer: ricevuto
       hint: participle
-      wrongHints: { Aprendo: gerund, ho: has-person }
-      explanation: '«Ricevuto» è il participio passato di «ricevere». «Aprendo» è un gerundio.'
+      wrongHints: { Tornando: gerund, ho: has-person }
+      explanation: '«Ricevuto» è il participio passato di «ricevere». «Tornando» è un gerundio.'
     - id: 206
       type: gapDrag
       instruction: gap-word
@@ -198,7 +199,7 @@ levels:
       prompt: Il gatto sta ___ sul cuscino.
       options: [dormire, dormito, dormendo]
       answer: dormendo
-      hint: ending
+      hint: verb-before
       wrongHints: { dormire: infinitive, dormito: participle }
       explanation: Con «sta», il gerundio «dormendo» indica un'azione in corso.
     - id: 209
@@ -225,7 +226,7 @@ levels:
       prompt: Domani devo ___ il libro.
       options: [restituire, restituito, restituendo]
       answer: restituire
-      hint: ending
+      hint: verb-before
       wrongHints: { restituito: participle, restituendo: gerund }
       explanation: "Dopo «devo» serve l'infinito: «devo restituire»."
     - id: 212

@@ -10,7 +10,7 @@ instructions:
   choose-opposite-prefix: Tocca il prefisso che forma il contrario.
 hints:
   remove-start: Togli il pezzo iniziale. Resta una parola intera, con un significato collegato?
-  not-prefix: Non tutte le lettere iniziali sono un prefisso. Dopo deve restare una parola intera.
+  not-prefix: Le prime lettere sono un prefisso solo se resta una parola di significato collegato.
   meaning: 'Pensa al significato: di nuovo, prima oppure il contrario?'
   again: "«Ri-» vuol dire di nuovo: indica un'azione che si ripete."
   before: '«Pre-» vuol dire prima: indica qualcosa che avviene in anticipo.'
@@ -290,7 +290,7 @@ levels:
       type: gapDrag
       instruction: gap-opposite
       prompt: Un frutto acerbo è ___maturo.
-      say: Un frutto acerbo è il contrario di maturo.
+      say: Un frutto acerbo è ___. Qual è il contrario di maturo?
       options: [in, ir, im]
       answer: im
       hint: first-letter
@@ -309,7 +309,7 @@ levels:
       type: gapDrag
       instruction: gap-opposite
       prompt: 'Manca un pezzo: il gioco è ___completo.'
-      say: 'Manca un pezzo: il gioco è il contrario di completo.'
+      say: 'Manca un pezzo: il gioco è ___. Qual è il contrario di completo?'
       options: [im, in, il]
       answer: in
       hint: first-letter
@@ -339,7 +339,7 @@ levels:
       type: gapDrag
       instruction: gap-opposite
       prompt: Con la maschera sei ___riconoscibile.
-      say: Con la maschera sei il contrario di riconoscibile.
+      say: Con la maschera sei ___. Qual è il contrario di riconoscibile?
       options: [in, il, ir]
       answer: ir
       hint: first-letter

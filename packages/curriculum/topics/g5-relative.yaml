@@ -15,7 +15,7 @@ hints:
   preposition: 'Guarda il nome da sostituire: con il suo verbo vuole «a», «di», «in», «con», «su»?'
   che-alone: Il pronome «che» si usa quando non serve una preposizione. Guarda se qui serve.
   cui-preposition: '«Cui» si usa quando il verbo vuole una preposizione, come «a» o «di». Qui la vuole?'
-  try-quale: Prova «il quale», «la quale», «i quali» o «le quali» al posto di «che».
+  try-quale: Se «che» può diventare «il quale», «la quale», «i quali» o «le quali», è un pronome.
   noun-or-verb: Il pronome «che» sostituisce un nome. La congiunzione completa verbi come «dire».
 levels:
   1:
@@ -242,10 +242,10 @@ levels:
       type: gapDrag
       instruction: gap-word
       prompt: La canzone ___ cantiamo è allegra.
-      options: [di cui, che]
+      options: [a cui, che]
       answer: che
       hint: preposition
-      wrongHints: { di cui: cui-preposition }
+      wrongHints: { a cui: cui-preposition }
       explanation: 'Cantiamo la canzone: non serve una preposizione, quindi si usa «che».'
   3:
     - id: 301

@@ -168,7 +168,7 @@ levels:
     - id: 203
       type: gapDrag
       instruction: complete-indirect
-      prompt: "Mei dice: «Sono qui».\nMei dice che ___ qui."
+      prompt: "Mei dice: «Sono a casa».\nMei dice che ___ a casa."
       options: [è, sei, siamo]
       answer: è
       hint: who-is-it
@@ -195,8 +195,9 @@ levels:
           Sara dice che cerco il suo zaino.,
         ]
       answer: Sara dice che cerca il suo zaino.
-      hint: who-is-it
-      wrongHints: { Sara dice che cerca il mio zaino.: person, Sara dice che cerco il suo zaino.: person }
+      hint: person
+      wrongHints:
+        { Sara dice che cerca il mio zaino.: who-is-it, Sara dice che cerco il suo zaino.: who-is-it }
       explanation: 'Lo zaino è di Sara: «cerco» diventa «cerca» e «mio» diventa «suo».'
     - id: 206
       type: gapDrag
@@ -218,18 +219,21 @@ levels:
           'Elena dice: «Noi suoniamo la chitarra».',
         ]
       answer: 'Elena dice: «Io suono la chitarra».'
-      hint: who-is-it
+      hint: person
       wrongHints:
-        { 'Elena dice: «Tu suoni la chitarra».': person, 'Elena dice: «Noi suoniamo la chitarra».': number }
+        {
+          'Elena dice: «Tu suoni la chitarra».': who-is-it,
+          'Elena dice: «Noi suoniamo la chitarra».': number,
+        }
       explanation: 'Elena parla di sé: con le sue parole, «suona» diventa «io suono».'
     - id: 208
       type: gapDrag
       instruction: complete-indirect
       prompt: "Le zie dicono: «Partiamo».\nDicono che ___."
-      options: [partono, partiamo, parte]
+      options: [partono, partite, parte]
       answer: partono
       hint: who-is-it
-      wrongHints: { partiamo: person, parte: number }
+      wrongHints: { partite: person, parte: number }
       explanation: 'A partire sono le zie: «noi partiamo» diventa «loro partono».'
     - id: 209
       type: choice
@@ -283,9 +287,9 @@ levels:
           Amir dice che suo fratello lo aiuta.,
         ]
       answer: Amir dice che suo fratello lo aiuta.
-      hint: who-is-it
+      hint: person
       wrongHints:
-        { Amir dice che mio fratello lo aiuta.: person, Amir dice che suo fratello li aiuta.: number }
+        { Amir dice che mio fratello lo aiuta.: who-is-it, Amir dice che suo fratello li aiuta.: number }
       explanation: 'Amir parla di sé: «mio» diventa «suo» e «mi» diventa «lo».'
   3:
     - id: 301

@@ -239,10 +239,10 @@ levels:
       type: gapDrag
       instruction: gap-word
       prompt: Ammiro la ___ del tramonto.
-      options: [bellezza, bellamente, bellissima]
+      options: [bellezza, bellamente, abbellire]
       answer: bellezza
       hint: which-class
-      wrongHints: { bellamente: verb-or-adverb, bellissima: noun-or-adjective }
+      wrongHints: { bellamente: verb-or-adverb, abbellire: verb-or-adverb }
       explanation: L'aggettivo «bello» con «-ezza» diventa il nome «bellezza».
     - id: 302
       type: choice
@@ -335,12 +335,12 @@ levels:
     - id: 310
       type: choice
       instruction: choose-word
-      prompt: Quale nome nasce dal verbo «decorare»?
-      options: [decorazione, decorativo]
-      answer: decorazione
+      prompt: Quale nome nasce dal verbo «riparare»?
+      options: [riparazione, riparabile]
+      answer: riparazione
       hint: which-class
-      wrongHints: { decorativo: noun-or-adjective }
-      explanation: Il verbo «decorare» con «-zione» diventa il nome «decorazione».
+      wrongHints: { riparabile: noun-or-adjective }
+      explanation: Il verbo «riparare» con «-zione» diventa il nome «riparazione».
     - id: 311
       type: gapDrag
       instruction: gap-word
@@ -353,9 +353,9 @@ levels:
     - id: 312
       type: choice
       instruction: choose-word
-      prompt: Quale avverbio nasce dall'aggettivo «sincero»?
-      options: [sincerità, sinceramente, sincerissimo]
-      answer: sinceramente
+      prompt: Quale avverbio nasce dall'aggettivo «dolce»?
+      options: [dolcezza, dolcemente, addolcire]
+      answer: dolcemente
       hint: which-class
-      wrongHints: { sincerità: noun-or-adjective, sincerissimo: verb-or-adverb }
-      explanation: L'aggettivo «sincero» con «-mente» diventa l'avverbio «sinceramente».
+      wrongHints: { dolcezza: noun-or-adjective, addolcire: verb-or-adverb }
+      explanation: L'aggettivo «dolce» con «-mente» diventa l'avverbio «dolcemente».

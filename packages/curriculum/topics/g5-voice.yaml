@@ -12,7 +12,7 @@ instructions:
 hints:
   find-subject: Trova il soggetto. Fa lui l'azione, oppure la fa qualcun altro?
   who-acts: "Immagina la scena: chi fa l'azione? Nel passivo lo trovi dopo «da», «dal», «dalla»."
-  build-passive: Chi riceve l'azione diventa soggetto. Poi servono «essere» e il participio.
+  build-passive: Chi riceve l'azione è il soggetto. Usa «essere» al presente e accorda il participio.
   same-tense: 'Il tempo resta il presente: serve «è» o «sono», con un solo participio.'
   agreement: '«Essere» e il participio si accordano con il soggetto: guarda genere e numero.'
   same-doer: "Il significato non deve cambiare: chi compie l'azione va dopo «da»."

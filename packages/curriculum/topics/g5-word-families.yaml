@@ -14,7 +14,7 @@ hints:
   derived: Questa parola ha un pezzo aggiunto. La parola di base è quella da cui nasce.
   same-topic: Parlare di cose vicine non basta. In una famiglia serve anche la stessa radice.
   has-root: Questa parola ha la stessa radice di altre. Confronta le lettere una per una.
-  explain: Spiega ogni parola con una frase. Ti serve la parola di base per spiegarla?
+  explain: 'Controlla due cose: la radice è la stessa? Il significato è collegato?'
   look-alike: Le lettere simili non bastano. Anche il significato deve essere collegato.
   linked: Questa parola ha un significato collegato. Cerca quella che ha solo lettere simili.
 levels:
