@@ -11,7 +11,7 @@ hints:
   animals: Hai scelto un gruppo di animali. È proprio il gruppo che cerchi?
   people: Hai scelto un gruppo di persone. È proprio il gruppo che cerchi?
   things: Hai scelto un gruppo di piante o di cose. È proprio il gruppo che cerchi?
-  group-test: Cerca il nome che indica tanti elementi anche quando è al singolare.
+  group-test: 'Un nome collettivo indica tanti elementi anche quando è al singolare.'
   plural: 'Questo nome è solo un plurale: al singolare indica un elemento, non un gruppo.'
   single: Questo nome indica un solo elemento. Cerca il nome di un gruppo.
   verb: "Il verbo segue il nome: nome singolare, verbo singolare. Guarda l'articolo."
@@ -34,10 +34,10 @@ levels:
       picture: honeybee x4
       prompt: Come si chiama un gruppo di api?
       say: Come si chiama un gruppo di api?
-      options: [sciame, mazzo, gregge]
+      options: [sciame, mazzo, folla]
       answer: sciame
       hint: members
-      wrongHints: { gregge: animals, mazzo: things }
+      wrongHints: { folla: people, mazzo: things }
       explanation: Un gruppo di api è uno sciame.
     - id: 103
       type: choice
@@ -56,10 +56,10 @@ levels:
       picture: wolf x3
       prompt: Come si chiama un gruppo di lupi?
       say: Come si chiama un gruppo di lupi?
-      options: [bosco, branco, sciame]
+      options: [bosco, branco, coro]
       answer: branco
       hint: members
-      wrongHints: { sciame: animals, bosco: things }
+      wrongHints: { coro: people, bosco: things }
       explanation: Un gruppo di lupi è un branco.
     - id: 105
       type: choice
@@ -87,20 +87,20 @@ levels:
       picture: desert-island x3
       prompt: Come si chiama un gruppo di isole?
       say: Come si chiama un gruppo di isole?
-      options: [frutteto, equipaggio, arcipelago]
+      options: [gregge, equipaggio, arcipelago]
       answer: arcipelago
       hint: members
-      wrongHints: { equipaggio: people, frutteto: things }
+      wrongHints: { equipaggio: people, gregge: animals }
       explanation: Un gruppo di isole vicine è un arcipelago.
     - id: 108
-      type: gapDrag
-      instruction: gap-word
-      prompt: Tanti uccelli in volo sono uno ___.
-      options: [stormo, sciame]
+      type: choice
+      instruction: choose-word
+      prompt: Come si chiama un gruppo di uccelli in volo?
+      options: [stormo, squadra, frutteto]
       answer: stormo
       hint: members
-      wrongHints: { sciame: animals }
-      explanation: Un gruppo di uccelli in volo è uno stormo. Lo sciame è fatto di insetti.
+      wrongHints: { squadra: people, frutteto: things }
+      explanation: Un gruppo di uccelli in volo è uno stormo.
     - id: 109
       type: gapDrag
       instruction: gap-word
@@ -116,10 +116,10 @@ levels:
       picture: evergreen-tree x3
       prompt: Tanti pini formano una ___.
       say: Tanti pini formano una ___.
-      options: [folla, flotta, pineta]
+      options: [folla, mandria, pineta]
       answer: pineta
       hint: members
-      wrongHints: { flotta: things, folla: people }
+      wrongHints: { mandria: animals, folla: people }
       explanation: Un insieme di pini è una pineta.
     - id: 111
       type: gapDrag

@@ -8,10 +8,10 @@ instructions:
   tap-subject: Tocca il soggetto.
 hints:
   ask: "Di' il soggetto e il verbo. Poi chiedi: «chi?» oppure «che cosa?»."
-  subject: Il soggetto fa l'azione. Cerca invece chi o che cosa la riceve.
-  object: Il complemento oggetto riceve l'azione. Cerca invece chi o che cosa la fa.
-  predicate: "Questo è il predicato: dice qual è l'azione, non chi la fa o chi la riceve."
-  roles: Trova il verbo. Chi fa l'azione? Chi o che cosa la riceve?
+  subject: "Il soggetto fa l'azione. In questa frase, chi o che cosa la riceve?"
+  object: "Il complemento oggetto riceve l'azione. In questa frase, chi o che cosa la fa?"
+  predicate: "Il predicato dice qual è l'azione, non chi la fa o chi la riceve."
+  roles: "Trova il verbo. Chi fa l'azione? C'è qualcuno o qualcosa che la riceve?"
   place: Qui si risponde a «dove?». Il complemento oggetto risponde a «chi?» o «che cosa?».
   time: Qui si risponde a «quando?». Il complemento oggetto risponde a «chi?» o «che cosa?».
   which-question: 'A quale domanda rispondono le parole: «chi?», «che cosa?», «dove?» o «quando?»'

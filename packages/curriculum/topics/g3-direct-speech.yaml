@@ -1,7 +1,7 @@
 title: Il discorso diretto
 order: 12
 picture: speech-balloon
-rule: Il discorso diretto riporta le parole esatte di chi parla. Si annuncia con i due punti e si scrive tra virgolette. Comincia con la lettera maiuscola.
+rule: Il discorso diretto riporta le parole esatte di chi parla. Si scrive tra virgolette e comincia con la maiuscola. Se viene dopo un verbo come «dice», prima vanno i due punti.
 example: 'Ada dice: «Ho fame».'
 instructions:
   who-speaks: Tocca il nome di chi parla.
@@ -13,10 +13,10 @@ hints:
   listener: Hai scelto chi ascolta. Cerca chi dice le parole tra virgolette.
   inside: 'Questo nome è dentro le virgolette: fa parte delle parole dette.'
   spoken: Cerca dove si aprono e dove si chiudono le virgolette. Leggi solo in mezzo.
-  outside: 'Qui ci sono parole che il personaggio non dice: le dice chi racconta.'
+  outside: 'Le parole del personaggio vanno tra virgolette. Quelle di chi racconta vanno fuori.'
   around: Trova le parole dette. Guarda come cominciano e quali segni hanno intorno.
   pair: 'Le virgolette vanno in coppia: si aprono prima delle parole dette, si chiudono dopo.'
-  question: Cerca se c'è una domanda e dove finisce. Solo lì va il punto interrogativo.
+  question: "Cerca se c'è una domanda e dove finisce. Il segno della domanda va solo lì."
 levels:
   1:
     - id: 101

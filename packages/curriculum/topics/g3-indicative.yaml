@@ -12,7 +12,7 @@ instructions:
   choose-tense: Tocca il tempo del verbo.
 hints:
   subject: Cerca chi fa l'azione. La fine del verbo cambia con la persona.
-  other-person: "Il verbo deve andare con chi fa l'azione. Controlla la persona: singolare o plurale?"
+  other-person: 'Il verbo va con il soggetto: è «io», «tu», «lui», «lei», «noi», «voi» o «loro»?'
   tense: Guarda se il verbo ha una parola o due. Poi guarda come finisce.
   present: Il presente dice che cosa succede ora, come «io canto». Qui il tempo è un altro.
   imperfect: L'imperfetto è come «cantavo», «temevo», «sentivo». Qui il tempo è un altro.
@@ -337,7 +337,7 @@ levels:
       answer: passato remoto
       hint: tense
       wrongHints: { passato prossimo: recent, futuro semplice: future, imperfetto: imperfect }
-      explanation: '«Ballarono» è il passato remoto di «ballare»: è una parola sola.'
+      explanation: '«Ballarono» finisce in «-arono»: è il passato remoto di «ballare».'
     - id: 312
       type: choice
       instruction: choose-tense

@@ -8,9 +8,9 @@ instructions:
   gap-possessive: Metti il possessivo giusto nello spazio.
 hints:
   whose: 'Il possessivo dice a chi appartiene qualcosa. Chiediti: di chi è?'
-  noun: Hai scelto un nome. Cerca la parola che dice di chi è.
+  noun: "Hai scelto un nome. Cerca l'aggettivo che dice di chi è qualcosa."
   quality: Questo aggettivo dice com'è qualcosa. Il possessivo invece dice di chi è.
-  agree: Il possessivo concorda con il nome che accompagna. Guarda il nome e l'articolo.
+  agree: "Il possessivo concorda con il nome che accompagna. Di' il nome con il suo articolo."
   gender: 'Guarda il nome che va con il possessivo: è maschile o femminile?'
   number: 'Guarda il nome che va con il possessivo: è singolare o plurale?'
   person: 'Guarda chi possiede: è chi parla, chi ascolta o qualcun altro?'
@@ -326,13 +326,13 @@ levels:
       wrongHints: { la vostra palla: person, la loro palla: person }
       explanation: 'Io e Irene siamo «noi»: è la nostra palla.'
     - id: 311
-      type: choice
-      instruction: choose-answer
-      prompt: Il gioco è tuo e di Samir. Come dico?
-      options: [il suo gioco, il nostro gioco, il vostro gioco]
-      answer: il vostro gioco
+      type: gapDrag
+      instruction: gap-possessive
+      prompt: Tu e Samir avete un gioco. È il ___ gioco.
+      options: [suo, nostro, vostro]
+      answer: vostro
       hint: whose
-      wrongHints: { il nostro gioco: person, il suo gioco: owners }
+      wrongHints: { nostro: person, suo: owners }
       explanation: 'Tu e Samir siete «voi»: è il vostro gioco.'
     - id: 312
       type: choice

@@ -137,28 +137,28 @@ levels:
       type: choice
       instruction: choose-answer
       prompt: Da quali parole è formata «dagli»?
-      options: [da più i, di più gli, da più gli]
-      answer: da più gli
+      options: [«da» e «i», «di» e «gli», «da» e «gli»]
+      answer: «da» e «gli»
       hint: two-parts
-      wrongHints: { di più gli: start, da più i: end }
+      wrongHints: { «di» e «gli»: start, «da» e «i»: end }
       explanation: "«Dagli» è formata dalla preposizione «da» e dall'articolo «gli»."
     - id: 202
       type: choice
       instruction: choose-answer
       prompt: Da quali parole è formata «nello»?
-      options: [di più lo, in più lo, in più il]
-      answer: in più lo
+      options: [«di» e «lo», «in» e «lo», «in» e «il»]
+      answer: «in» e «lo»
       hint: two-parts
-      wrongHints: { in più il: end, di più lo: changes }
+      wrongHints: { «in» e «il»: end, «di» e «lo»: changes }
       explanation: '«Nello» è formata da «in» e «lo». «In» diventa «ne».'
     - id: 203
       type: choice
       instruction: choose-answer
       prompt: Da quali parole è formata «alle»?
-      options: [a più la, da più le, a più le]
-      answer: a più le
+      options: [«a» e «la», «da» e «le», «a» e «le»]
+      answer: «a» e «le»
       hint: two-parts
-      wrongHints: { a più la: end, da più le: start }
+      wrongHints: { «a» e «la»: end, «da» e «le»: start }
       explanation: "«Alle» è formata dalla preposizione «a» e dall'articolo «le»."
     - id: 204
       type: choice
@@ -322,7 +322,7 @@ levels:
       answer: zucchero
       hint: article-first
       wrongHints: { sale: first-letters, farina: gender }
-      explanation: Si dice «lo zucchero», quindi «dello zucchero».
+      explanation: Si dice «lo zucchero», quindi «il sapore dello zucchero».
     - id: 310
       type: choice
       instruction: choose-word

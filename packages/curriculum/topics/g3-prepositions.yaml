@@ -11,7 +11,7 @@ hints:
   link: La preposizione è una parola breve che collega altre parole. Non cambia mai.
   article: L'articolo accompagna il nome e cambia con il nome. La preposizione non cambia mai.
   other-word: Questa parola è un nome o un verbo. Cerca una parola breve che fa da collegamento.
-  meaning: 'Che cosa vuoi dire: un luogo, una compagnia, un possesso? Prova ogni scelta.'
+  meaning: 'Ogni preposizione cambia il senso della frase. Provale tutte: che cosa dice ognuna?'
   di: "«Di» può dire chi possiede una cosa o qual è l'argomento. Qui serve altro."
   da: '«Da» può dire il punto di partenza o la persona che vai a trovare. Qui serve altro.'
   con: '«Con» dice insieme a chi sei o quale strumento usi. Qui serve altro.'
@@ -314,10 +314,10 @@ levels:
       type: choice
       instruction: choose-sentence
       prompt: Sara deve ricevere un pacco. Quale frase lo dice?
-      options: [Il pacco è per Sara., Il pacco viene da Sara.]
+      options: [Il pacco è per Sara., Il pacco parte da Sara.]
       answer: Il pacco è per Sara.
       hint: meaning
-      wrongHints: { Il pacco viene da Sara.: da }
+      wrongHints: { Il pacco parte da Sara.: da }
       explanation: Il pacco è per Sara. «Per» dice chi lo deve ricevere.
     - id: 311
       type: choice

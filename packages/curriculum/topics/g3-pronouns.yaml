@@ -329,12 +329,12 @@ levels:
     - id: 311
       type: choice
       instruction: choose-answer
-      prompt: Il papà «le» compra. Che cosa compra?
-      options: [la farina, i limoni, le pere]
-      answer: le pere
+      prompt: Il papà «le» osserva. Che cosa osserva?
+      options: [la luna, gli aerei, le nuvole]
+      answer: le nuvole
       hint: look-back
-      wrongHints: { i limoni: gender, la farina: singular }
-      explanation: '«Le» è femminile plurale, come «le pere».'
+      wrongHints: { gli aerei: gender, la luna: singular }
+      explanation: '«Le» è femminile plurale, come «le nuvole».'
     - id: 312
       type: choice
       instruction: choose-answer

@@ -307,7 +307,6 @@ levels:
       options: [cucinare, cucinato]
       answer: cucinato
       hint: next-verb
-      wrongHints: { cucinare: verb }
       explanation: "«Ha» con l'H va con un'azione già fatta: la nonna ha cucinato."
     - id: 310
       type: choice
@@ -325,7 +324,6 @@ levels:
       options: [dormire, dormito]
       answer: dormito
       hint: next-verb
-      wrongHints: { dormire: verb }
       explanation: "«Hanno» con l'H va con un'azione già fatta: i bambini hanno dormito."
     - id: 312
       type: choice
@@ -334,5 +332,4 @@ levels:
       options: [suonare, suonato]
       answer: suonare
       hint: next-verb
-      wrongHints: { suonato: preposition }
       explanation: "«A» senza H va con l'infinito: il telefono comincia a suonare."

@@ -7,11 +7,11 @@ instructions:
   split-word: Componi la parola con le sillabe giuste.
 hints:
   clap: Di' la parola lentamente e batti le mani a ogni sillaba. Ogni sillaba ha una vocale.
-  doubles: "Le doppie si dividono: una lettera resta prima, l'altra va nella sillaba dopo."
+  doubles: "Le doppie e CQ si dividono: una lettera resta prima, l'altra va nella sillaba dopo."
   lmnr: L, M, N, R chiudono la sillaba quando dopo c'è un'altra consonante.
   s-group: La S va insieme alla consonante che la segue, se non è una doppia.
   together: 'Gruppi come GN, GL, SC, CH, TR e BR non si dividono: cominciano la sillaba.'
-  cq: C e Q vicine si dividono, come le doppie.
+  word-start: Le consonanti vicine restano unite solo se possono cominciare una parola.
   vowels-apart: Le vocali A, E, O, quando sono vicine, stanno in sillabe diverse.
   vowels-together: I e U restano con la vocale vicina, se le dici con un solo colpo di voce.
 levels:
@@ -25,7 +25,7 @@ levels:
       options: [pal, pa, la, lla]
       answer: [pal, la]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { pa: doubles, lla: doubles }
       explanation: '«Palla» si divide pal-la: le due L si separano.'
     - id: 102
@@ -37,7 +37,7 @@ levels:
       options: [mu, cca, ca, muc]
       answer: [muc, ca]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { mu: doubles, cca: doubles }
       explanation: '«Mucca» si divide muc-ca: le due C si separano.'
     - id: 103
@@ -49,7 +49,7 @@ levels:
       options: [te, da, ten, nda]
       answer: [ten, da]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { te: lmnr, nda: lmnr }
       explanation: '«Tenda» si divide ten-da: la N si stacca dalla D.'
     - id: 104
@@ -61,7 +61,7 @@ levels:
       options: [vol, vo, pe, lpe]
       answer: [vol, pe]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { vo: lmnr, lpe: lmnr }
       explanation: '«Volpe» si divide vol-pe: la L si stacca dalla P.'
     - id: 105
@@ -73,7 +73,7 @@ levels:
       options: [val, llo, ca, lo, va]
       answer: [ca, val, lo]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { va: doubles, llo: doubles }
       explanation: '«Cavallo» si divide ca-val-lo: le due L si separano.'
     - id: 106
@@ -85,7 +85,7 @@ levels:
       options: [mbu, tam, bu, ta, ro]
       answer: [tam, bu, ro]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { ta: lmnr, mbu: lmnr }
       explanation: '«Tamburo» si divide tam-bu-ro: la M si stacca dalla B.'
     - id: 107
@@ -97,7 +97,7 @@ levels:
       options: [tor, rta, ta, to]
       answer: [tor, ta]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { to: lmnr, rta: lmnr }
       explanation: '«Torta» si divide tor-ta: la R si stacca dalla T.'
     - id: 108
@@ -107,7 +107,7 @@ levels:
       options: [no, non, nonn]
       answer: non
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { no: doubles, nonn: doubles }
       explanation: '«Nonno» si divide non-no: le doppie si separano. La prima sillaba è «non».'
     - id: 109
@@ -117,7 +117,7 @@ levels:
       options: [lam, la, lamp]
       answer: lam
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { la: lmnr, lamp: lmnr }
       explanation: '«Lampada» si divide lam-pa-da: la M si stacca dalla P. La prima sillaba è «lam».'
     - id: 110
@@ -127,7 +127,7 @@ levels:
       options: [zza, za]
       answer: za
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { zza: doubles }
       explanation: "«Tazza» si divide taz-za: le due Z si separano. L'ultima sillaba è «za»."
     - id: 111
@@ -137,7 +137,7 @@ levels:
       options: [ca, rca]
       answer: ca
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { rca: lmnr }
       explanation: "«Barca» si divide bar-ca: la R si stacca dalla C. L'ultima sillaba è «ca»."
     - id: 112
@@ -147,7 +147,7 @@ levels:
       options: [ca, capp, cap]
       answer: cap
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { ca: doubles, capp: doubles }
       explanation: '«Cappotto» si divide cap-pot-to: le doppie si separano. La prima sillaba è «cap».'
   2:
@@ -160,7 +160,7 @@ levels:
       options: [mo, ca, mos, sca]
       answer: [mo, sca]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { mos: s-group, ca: s-group }
       explanation: '«Mosca» si divide mo-sca: la S resta con la C che la segue.'
     - id: 202
@@ -172,7 +172,7 @@ levels:
       options: [gno, cig, ci, no]
       answer: [ci, gno]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { cig: together, no: together }
       explanation: '«Cigno» si divide ci-gno: il gruppo GN resta unito.'
     - id: 203
@@ -184,7 +184,7 @@ levels:
       options: [lia, glia, fog, fo]
       answer: [fo, glia]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { fog: together, lia: together }
       explanation: '«Foglia» si divide fo-glia: il gruppo GL resta unito.'
     - id: 204
@@ -196,7 +196,7 @@ levels:
       options: [ce, pes, sce, pe]
       answer: [pe, sce]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { pes: together, ce: together }
       explanation: '«Pesce» si divide pe-sce: il gruppo SC resta unito.'
     - id: 205
@@ -208,7 +208,7 @@ levels:
       options: [tel, stel, lo, ca, cas]
       answer: [ca, stel, lo]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { cas: s-group, tel: s-group }
       explanation: '«Castello» si divide ca-stel-lo: la S resta con la T e le due L si separano.'
     - id: 206
@@ -220,7 +220,7 @@ levels:
       options: [zeb, ze, bra, ra]
       answer: [ze, bra]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { zeb: together, ra: together }
       explanation: '«Zebra» si divide ze-bra: il gruppo BR resta unito.'
     - id: 207
@@ -232,7 +232,7 @@ levels:
       options: [nes, fi, stra, ne, tra]
       answer: [fi, ne, stra]
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { nes: s-group, tra: s-group }
       explanation: '«Finestra» si divide fi-ne-stra: la S resta con le consonanti che la seguono.'
     - id: 208
@@ -242,7 +242,7 @@ levels:
       options: [fes-ta, fest-a, fe-sta]
       answer: fe-sta
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { fes-ta: s-group, fest-a: s-group }
       explanation: '«Festa» si divide fe-sta: la S resta con la T che la segue.'
     - id: 209
@@ -252,7 +252,7 @@ levels:
       options: [la-vag-na, lav-a-gna, la-va-gna]
       answer: la-va-gna
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { la-vag-na: together }
       explanation: '«Lavagna» si divide la-va-gna: il gruppo GN resta unito.'
     - id: 210
@@ -262,7 +262,7 @@ levels:
       options: [masc-he-ra, mas-che-ra, ma-sche-ra]
       answer: ma-sche-ra
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { mas-che-ra: s-group, masc-he-ra: together }
       explanation: '«Maschera» si divide ma-sche-ra: la S resta con il gruppo CH.'
     - id: 211
@@ -272,7 +272,7 @@ levels:
       options: [fa-mi-glia, fa-mig-lia, fa-migl-ia]
       answer: fa-mi-glia
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { fa-mig-lia: together, fa-migl-ia: together }
       explanation: '«Famiglia» si divide fa-mi-glia: il gruppo GL resta unito.'
     - id: 212
@@ -282,7 +282,7 @@ levels:
       options: [vetr-o, ve-tro, vet-ro]
       answer: ve-tro
       silentOptions: yes
-      hint: clap
+      hint: word-start
       wrongHints: { vet-ro: together, vetr-o: together }
       explanation: '«Vetro» si divide ve-tro: il gruppo TR resta unito.'
   3:
@@ -293,8 +293,8 @@ levels:
       options: [a, qua, rio, ac, cqua]
       answer: [ac, qua, rio]
       silentOptions: yes
-      hint: clap
-      wrongHints: { a: cq, cqua: cq }
+      hint: word-start
+      wrongHints: { a: doubles, cqua: doubles }
       explanation: '«Acquario» si divide ac-qua-rio: la C e la Q si separano, come le doppie.'
     - id: 302
       type: syllable
@@ -361,8 +361,8 @@ levels:
       options: [a-cqua, ac-qu-a, ac-qua]
       answer: ac-qua
       silentOptions: yes
-      hint: clap
-      wrongHints: { a-cqua: cq, ac-qu-a: vowels-together }
+      hint: word-start
+      wrongHints: { a-cqua: doubles, ac-qu-a: vowels-together }
       explanation: '«Acqua» si divide ac-qua: la C e la Q si separano. La U resta con la A.'
     - id: 308
       type: choice

@@ -348,8 +348,7 @@ levels:
       options: [qu, cqu, cu]
       answer: qu
       silentOptions: yes
-      hint: family
-      wrongHints: { cqu: usual, cu: usual }
+      hint: usual
       explanation: '«Aquila» si scrive con QU: non è della famiglia di «acqua».'
     - id: 306
       type: gapDrag
@@ -360,8 +359,7 @@ levels:
       options: [sce, scie]
       answer: sce
       silentOptions: yes
-      hint: family
-      wrongHints: { scie: silent-i }
+      hint: silent-i
       explanation: '«Pesce» si scrive con SCE, senza la I.'
     - id: 307
       type: gapDrag
@@ -382,8 +380,7 @@ levels:
       options: [sce, scie]
       answer: sce
       silentOptions: yes
-      hint: family
-      wrongHints: { scie: silent-i }
+      hint: silent-i
       explanation: '«Ascensore» si scrive con SCE, senza la I.'
     - id: 309
       type: choice
@@ -420,8 +417,7 @@ levels:
       answer: ruscello
       misspelt: [rusciello]
       silentOptions: yes
-      hint: family
-      wrongHints: { rusciello: silent-i }
+      hint: silent-i
       explanation: '«Ruscello» si scrive con SCE, senza la I.'
     - id: 312
       type: choice
