@@ -230,7 +230,7 @@ levels:
     - id: 207
       type: trueFalse
       instruction: true-false
-      prompt: '«T» È COME «t».'
+      prompt: 'STESSA LETTERA: «T», «t».'
       say: Guarda le due lettere. La ti maiuscola e questa minuscola sono la stessa lettera.
       answer: Vero
       hint: same-name
@@ -238,7 +238,7 @@ levels:
     - id: 208
       type: trueFalse
       instruction: true-false
-      prompt: '«M» È COME «n».'
+      prompt: 'STESSA LETTERA: «M», «n».'
       say: Guarda le due lettere. La emme maiuscola e questa minuscola sono la stessa lettera.
       answer: Falso
       hint: same-name
@@ -246,7 +246,7 @@ levels:
     - id: 209
       type: trueFalse
       instruction: true-false
-      prompt: '«G» È COME «g».'
+      prompt: 'STESSA LETTERA: «G», «g».'
       say: Guarda le due lettere. La G maiuscola e questa minuscola sono la stessa lettera.
       answer: Vero
       hint: same-name
@@ -254,7 +254,7 @@ levels:
     - id: 210
       type: trueFalse
       instruction: true-false
-      prompt: '«U» È COME «v».'
+      prompt: 'STESSA LETTERA: «U», «v».'
       say: Guarda le due lettere. La u maiuscola e questa minuscola sono la stessa lettera.
       answer: Falso
       hint: same-name

@@ -336,7 +336,7 @@ levels:
       answer: LA
       hint: two-steps
       wrongHints: { IL: il-for, I: number, LE: number }
-      explanation: LEO MANGIA LA PERA. LA PERA È UNA SOLA.
+      explanation: LA PERA È UNA SOLA. PERA FINISCE CON A.
     - id: 302
       type: gapDrag
       instruction: gap-article
@@ -347,7 +347,7 @@ levels:
       answer: IL
       hint: two-steps
       wrongHints: { LA: la-for, I: number, LE: number }
-      explanation: IL CONIGLIO SALTA. IL CONIGLIO È UNO SOLO.
+      explanation: IL CONIGLIO È UNO SOLO. CONIGLIO FINISCE CON O.
     - id: 303
       type: gapDrag
       instruction: gap-article
@@ -358,7 +358,7 @@ levels:
       answer: LE
       hint: two-steps
       wrongHints: { IL: number, LA: number, I: i-for }
-      explanation: LE FARFALLE VOLANO. LE FARFALLE SONO TANTE.
+      explanation: LE FARFALLE SONO TANTE. FARFALLE FINISCE CON E.
     - id: 304
       type: gapDrag
       instruction: gap-article
@@ -369,7 +369,7 @@ levels:
       answer: I
       hint: two-steps
       wrongHints: { IL: number, LA: number, LE: le-for }
-      explanation: AMIR APRE I REGALI. I REGALI SONO TANTI.
+      explanation: I REGALI SONO TANTI. REGALI FINISCE CON I.
     - id: 305
       type: gapDrag
       instruction: gap-article
@@ -380,7 +380,7 @@ levels:
       answer: IL
       hint: two-steps
       wrongHints: { LA: la-for, I: number, LE: number }
-      explanation: SUONA IL TELEFONO. IL TELEFONO È UNO SOLO.
+      explanation: IL TELEFONO È UNO SOLO. TELEFONO FINISCE CON O.
     - id: 306
       type: gapDrag
       instruction: gap-article
@@ -391,7 +391,7 @@ levels:
       answer: I
       hint: two-steps
       wrongHints: { IL: number, LA: number, LE: le-for }
-      explanation: I DELFINI NUOTANO. I DELFINI SONO DUE.
+      explanation: I DELFINI SONO DUE. DELFINI FINISCE CON I.
     - id: 307
       type: gapDrag
       instruction: gap-article
@@ -402,7 +402,7 @@ levels:
       answer: LA
       hint: two-steps
       wrongHints: { IL: il-for, I: number, LE: number }
-      explanation: ADA TIRA LA PALLA. LA PALLA È UNA SOLA.
+      explanation: LA PALLA È UNA SOLA. PALLA FINISCE CON A.
     - id: 308
       type: choice
       instruction: choose-article
@@ -413,7 +413,7 @@ levels:
       answer: LE
       hint: two-steps
       wrongHints: { IL: number, LA: number, I: i-for }
-      explanation: SARA PRESTA LE MATITE. LE MATITE SONO TANTE.
+      explanation: LE MATITE SONO TANTE. MATITE FINISCE CON E.
     - id: 309
       type: choice
       instruction: choose-article
@@ -424,7 +424,7 @@ levels:
       answer: I
       hint: two-steps
       wrongHints: { IL: number, LA: number, LE: le-for }
-      explanation: PAPÀ PREPARA I BISCOTTI. I BISCOTTI SONO TANTI.
+      explanation: I BISCOTTI SONO TANTI. BISCOTTI FINISCE CON I.
     - id: 310
       type: choice
       instruction: choose-article
@@ -435,7 +435,7 @@ levels:
       answer: LA
       hint: two-steps
       wrongHints: { IL: il-for, I: number, LE: number }
-      explanation: NONNA SUONA LA CHITARRA. LA CHITARRA È UNA SOLA.
+      explanation: LA CHITARRA È UNA SOLA. CHITARRA FINISCE CON A.
     - id: 311
       type: choice
       instruction: choose-article
@@ -446,7 +446,7 @@ levels:
       answer: IL
       hint: two-steps
       wrongHints: { LA: la-for, I: number, LE: number }
-      explanation: OMAR DISEGNA IL CASTELLO. IL CASTELLO È UNO SOLO.
+      explanation: IL CASTELLO È UNO SOLO. CASTELLO FINISCE CON O.
     - id: 312
       type: choice
       instruction: choose-article
@@ -457,4 +457,4 @@ levels:
       answer: LE
       hint: two-steps
       wrongHints: { IL: number, LA: number, I: i-for }
-      explanation: ARRIVANO LE NUVOLE. LE NUVOLE SONO TANTE.
+      explanation: LE NUVOLE SONO TANTE. NUVOLE FINISCE CON E.

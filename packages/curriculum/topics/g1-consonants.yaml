@@ -1,7 +1,7 @@
 title: Le consonanti
 order: 3
 picture: mouth
-rule: LE LETTERE COME M, P, S E T SONO CONSONANTI. PER DIRLE USI LE LABBRA, I DENTI O LA LINGUA.
+rule: LE LETTERE COME M, P, S E T SONO CONSONANTI. QUANDO LE DICI, LABBRA, DENTI O LINGUA FRENANO L'ARIA.
 example: IN MELA LE CONSONANTI SONO M E L.
 instructions:
   tap-consonant: Tocca la consonante.
@@ -11,7 +11,7 @@ instructions:
 hints:
   five-vowels: Di' le cinque vocali contando sulle dita. Le altre lettere sono consonanti.
   vowel-test: Una vocale si può cantare con la bocca aperta. Prova con ogni lettera.
-  consonant-test: Per dire una consonante usi labbra, denti o lingua. Prova con ogni lettera.
+  consonant-test: Nelle consonanti labbra, denti o lingua frenano l'aria. Prova con ogni lettera.
   first-sound: Comincia a dire la parola e fermati subito. Quale suono hai fatto?
   later-sound: Questo suono è nella parola, ma non all'inizio. Ascolta solo il primo suono.
   feel-mouth: Di' la parola lentamente. Senti come si muovono labbra e lingua all'inizio.

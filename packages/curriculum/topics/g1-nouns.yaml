@@ -14,7 +14,7 @@ instructions:
 hints:
   alive: 'Guarda e chiediti: è vivo? Mangia e cresce?'
   three-kinds: 'Guarda e chiediti: è vivo? Se è vivo, è un essere umano come te?'
-  animal: 'Un animale è vivo: mangia e cresce. Può avere zampe, ali o pinne.'
+  animal: Un animale è vivo, ma non è una persona. Può avere zampe, ali o pinne.
   thing: 'Una cosa non è viva: non mangia e non cresce.'
   person: Una persona è un essere umano, come te. Può essere grande o piccola.
   find-noun: Ascolta una parola alla volta. Indica una persona, un animale o una cosa?
@@ -165,7 +165,7 @@ levels:
       type: sort
       instruction: sort-words
       prompt: PERSONE O ANIMALI?
-      say: Le persone vanno con le due teste. Gli animali vanno con le impronte.
+      say: Nel primo gruppo vanno le persone. Nel secondo gruppo vanno gli animali.
       groups: [PERSONE, ANIMALI]
       options: [NONNA, CANE, BIMBO, TOPO]
       pictures:
@@ -185,7 +185,7 @@ levels:
       type: sort
       instruction: sort-words
       prompt: PERSONE O COSE?
-      say: Le persone vanno con le due teste. Le cose vanno con la scatola.
+      say: Nel primo gruppo vanno le persone. Nel secondo gruppo vanno le cose.
       groups: [PERSONE, COSE]
       options: [CUOCO, PIZZA, SALE, CUCCHIAIO]
       pictures:
@@ -205,7 +205,7 @@ levels:
       type: sort
       instruction: sort-words
       prompt: PERSONE O ANIMALI?
-      say: Le persone vanno con le due teste. Gli animali vanno con le impronte.
+      say: Nel primo gruppo vanno le persone. Nel secondo gruppo vanno gli animali.
       groups: [PERSONE, ANIMALI]
       options: [DOTTORE, NONNO, SCIMMIA, BIMBA]
       pictures:
@@ -225,7 +225,7 @@ levels:
       type: sort
       instruction: sort-words
       prompt: PERSONE O COSE?
-      say: Le persone vanno con le due teste. Le cose vanno con la scatola.
+      say: Nel primo gruppo vanno le persone. Nel secondo gruppo vanno le cose.
       groups: [PERSONE, COSE]
       options: [CORONA, REGINA, ANELLO, PRINCIPE]
       pictures:

@@ -56,7 +56,7 @@ levels:
       instruction: pictured-action
       picture: woman-dancing
       prompt: CHE COSA FA SARA?
-      say: C'è la musica e Sara è in pista. Che cosa fa?
+      say: C'è la musica e Sara si muove. Che cosa fa?
       options: [BALLA, SCRIVE, DORME]
       answer: BALLA
       hint: look
@@ -177,10 +177,10 @@ levels:
       prompt: AZIONI O NOMI?
       say: Le azioni vanno con chi corre. I nomi vanno con il cartellino.
       groups: [AZIONI, NOMI]
-      options: [LETTO, DORMIRE, LUNA, NONNO]
+      options: [SEDIA, DORMIRE, LUNA, NONNO]
       pictures:
         {
-          LETTO: bed,
+          SEDIA: chair,
           DORMIRE: sleeping-face,
           LUNA: crescent-moon,
           NONNO: old-man,
@@ -189,8 +189,8 @@ levels:
         }
       answer: [DORMIRE]
       hint: can-do
-      wrongHints: { LETTO: noun, DORMIRE: is-action, LUNA: noun, NONNO: noun }
-      explanation: DORMIRE È UN'AZIONE. LETTO, LUNA E NONNO SONO NOMI.
+      wrongHints: { SEDIA: noun, DORMIRE: is-action, LUNA: noun, NONNO: noun }
+      explanation: DORMIRE È UN'AZIONE. SEDIA, LUNA E NONNO SONO NOMI.
     - id: 203
       type: sort
       instruction: sort-words
@@ -254,17 +254,17 @@ levels:
     - id: 206
       type: choice
       instruction: tap-action
-      prompt: SI PARTE IN BICI.
-      options: [PEDALARE, RUOTA, BAMBINO]
-      pictures: { PEDALARE: person-biking, RUOTA: wheel, BAMBINO: boy }
+      prompt: UNA GITA IN BICI.
+      options: [PEDALARE, ZAINO, BAMBINO]
+      pictures: { PEDALARE: person-biking, ZAINO: backpack, BAMBINO: boy }
       answer: PEDALARE
       hint: can-do
-      wrongHints: { RUOTA: noun, BAMBINO: noun }
-      explanation: PEDALARE È UN'AZIONE. RUOTA E BAMBINO SONO NOMI.
+      wrongHints: { ZAINO: noun, BAMBINO: noun }
+      explanation: PEDALARE È UN'AZIONE. ZAINO E BAMBINO SONO NOMI.
     - id: 207
       type: choice
       instruction: tap-action
-      prompt: OGGI SI FA FESTA.
+      prompt: UN GIORNO DI FESTA.
       options: [PALLONCINO, APPLAUDIRE, NONNA]
       pictures: { PALLONCINO: balloon, APPLAUDIRE: clapping-hands, NONNA: old-woman }
       answer: APPLAUDIRE
@@ -322,13 +322,13 @@ levels:
       type: tapWord
       instruction: tap-action
       picture: cat
-      prompt: IL GATTO DORME.
-      say: Il gatto dorme.
-      options: [IL, GATTO, DORME]
-      answer: DORME
+      prompt: IL GATTO CAMMINA.
+      say: Il gatto cammina.
+      options: [IL, GATTO, CAMMINA]
+      answer: CAMMINA
       hint: can-do
       wrongHints: { IL: small-word, GATTO: noun }
-      explanation: "«DORME» È L'AZIONE: DICE CHE COSA FA IL GATTO."
+      explanation: "«CAMMINA» È L'AZIONE: DICE CHE COSA FA IL GATTO."
     - id: 302
       type: tapWord
       instruction: tap-action
@@ -366,13 +366,13 @@ levels:
       type: tapWord
       instruction: tap-action
       picture: tractor
-      prompt: ZIA GUIDA IL TRATTORE.
-      say: Zia guida il trattore.
-      options: [ZIA, GUIDA, IL, TRATTORE]
+      prompt: SARA GUIDA IL TRATTORE.
+      say: Sara guida il trattore.
+      options: [SARA, GUIDA, IL, TRATTORE]
       answer: GUIDA
       hint: can-do
-      wrongHints: { ZIA: noun, IL: small-word, TRATTORE: noun }
-      explanation: "«GUIDA» È L'AZIONE: DICE CHE COSA FA LA ZIA."
+      wrongHints: { SARA: noun, IL: small-word, TRATTORE: noun }
+      explanation: "«GUIDA» È L'AZIONE: DICE CHE COSA FA SARA."
     - id: 306
       type: tapWord
       instruction: tap-action

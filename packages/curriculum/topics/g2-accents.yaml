@@ -10,7 +10,7 @@ hints:
   look-for-mark: Guarda l'ultima vocale di ogni parola. L'accento è un piccolo segno lì sopra.
   no-mark: Sull'ultima vocale di questa parola non c'è l'accento.
   dot: Il puntino sulla I non è un accento. L'accento è un trattino inclinato.
-  stress: Di' la parola piano. Se la voce batte sull'ultima vocale, serve l'accento.
+  stress: Di' la parola lentamente. Se la voce batte alla fine, come in «Perù», va l'accento.
   stress-earlier: In questa parola la voce non batte sull'ultima vocale. Batte prima, come in «casa».
   stress-last: Ascolta la fine della parola. La voce batte lì, come in «Perù»?
   meaning: L'accento cambia il significato. Pensa a che cosa vuol dire ogni parola nella frase.
@@ -21,12 +21,12 @@ levels:
       type: tapWord
       instruction: tap-accented
       picture: cityscape
-      prompt: La città dorme.
-      say: La città dorme.
-      options: [La, città, dorme]
+      prompt: Ecco la città.
+      say: Ecco la città.
+      options: [Ecco, la, città]
       answer: città
       hint: look-for-mark
-      wrongHints: { dorme: no-mark }
+      wrongHints: { Ecco: no-mark }
       explanation: "«Città» ha l'accento sull'ultima vocale, la A."
     - id: 102
       type: tapWord
@@ -72,7 +72,7 @@ levels:
     - id: 106
       type: choice
       instruction: tap-accented
-      prompt: Che cosa c'è a pranzo?
+      prompt: Ecco il pranzo.
       options: [riso, ragù, piselli]
       answer: ragù
       hint: look-for-mark
@@ -199,14 +199,14 @@ levels:
     - id: 206
       type: tapWord
       instruction: tap-missing-accent
-      prompt: Ho gia finito il disegno.
-      say: Ho già finito il disegno.
-      options: [Ho, gia, finito, il, disegno]
+      prompt: Abbiamo gia finito tutto.
+      say: Abbiamo già finito tutto.
+      options: [Abbiamo, gia, finito, tutto]
       answer: gia
       misspelt: [gia]
       hint: stress
-      wrongHints: { finito: stress-earlier, disegno: stress-earlier }
-      explanation: "Ho già finito il disegno. In «già» la voce batte sulla A: serve l'accento."
+      wrongHints: { Abbiamo: stress-earlier, finito: stress-earlier, tutto: stress-earlier }
+      explanation: "Abbiamo già finito tutto. In «già» la voce batte sulla A: serve l'accento."
     - id: 207
       type: gapDrag
       instruction: gap-letter

@@ -68,10 +68,10 @@ levels:
       picture: basketball
       prompt: Com'è la palla?
       say: Com'è la palla?
-      options: [rotolare, partita, rotonda]
+      options: [rotolare, canestro, rotonda]
       answer: rotonda
       hint: find-quality
-      wrongHints: { partita: is-noun, rotolare: is-action }
+      wrongHints: { canestro: is-noun, rotolare: is-action }
       explanation: '«Rotonda» dice che forma ha la palla: è un aggettivo.'
     - id: 106
       type: choice

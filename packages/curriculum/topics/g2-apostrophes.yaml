@@ -44,7 +44,7 @@ levels:
     - id: 103
       type: choice
       instruction: choose-apostrophe-noun
-      prompt: Scegli un frutto.
+      prompt: Ecco tre frutti.
       options: [arancia, banana, pera]
       pictures: { arancia: tangerine, pera: pear, banana: banana }
       answer: arancia
@@ -100,7 +100,7 @@ levels:
     - id: 108
       type: choice
       instruction: choose-apostrophe-noun
-      prompt: Scegli che cosa guidare.
+      prompt: Ecco tre mezzi di trasporto.
       options: [moto, barca, elicottero]
       pictures: { elicottero: helicopter, moto: motorcycle, barca: sailboat }
       answer: elicottero

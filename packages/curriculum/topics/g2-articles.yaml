@@ -82,7 +82,7 @@ levels:
       answer: L'
       silentOptions: yes
       hint: look-at-noun
-      wrongHints: { Le: number, Il: gender }
+      wrongHints: { Le: number, Il: vowel-start }
       explanation: "«Ape» è singolare e comincia con una vocale: si dice «l'ape»."
     - id: 107
       type: gapDrag

@@ -11,6 +11,7 @@ hints:
   hai: "«Tu» va con «hai». Persona e verbo devono andare d'accordo."
   ha: '«Lui», «lei» o una cosa sola vanno con «ha». Di chi parla la frase?'
   plural-forms: Confronta la fine del verbo con «noi andiamo», «voi vedete», «loro fanno».
+  two-people: Qui le persone sono due. Insieme sono «noi», «voi» o «loro»?
   meaning: "«Essere» dice chi, come, dove. «Avere» dice l'età e che cosa si possiede o si sente."
   essere-means: Il verbo essere dice chi è, com'è o dov'è qualcuno o qualcosa.
   avere-means: Il verbo avere dice che cosa qualcuno possiede o sente, come fame o sete.
@@ -217,7 +218,7 @@ levels:
       options: [ha, ho, hanno, abbiamo]
       answer: abbiamo
       hint: who
-      wrongHints: { ho: ho, hanno: plural-forms, ha: ha }
+      wrongHints: { ho: two-people, hanno: plural-forms, ha: two-people }
       explanation: "«Io e Omar» vuol dire «noi»: noi abbiamo un'idea."
     - id: 209
       type: gapDrag
@@ -246,7 +247,7 @@ levels:
       options: [avete, abbiamo, hai]
       answer: avete
       hint: who
-      wrongHints: { hai: hai, abbiamo: plural-forms }
+      wrongHints: { hai: two-people, abbiamo: plural-forms }
       explanation: '«Tu e Lia» vuol dire «voi»: voi avete ragione.'
     - id: 212
       type: gapDrag

@@ -10,7 +10,7 @@ hints:
   look-for-pair: Guarda le lettere una alla volta. Cerca due consonanti uguali e vicine.
   no-pair: In questa parola non ci sono due consonanti uguali una accanto all'altra.
   apart: Qui ci sono consonanti uguali, ma sono lontane. Nella doppia stanno vicine.
-  say-slowly: Di' la parola piano. Il suono nello spazio è corto o lungo?
+  say-slowly: Di' la parola lentamente. Il suono nello spazio è corto o lungo?
   single-sound: Una consonante sola ha un suono corto, come la N di «luna». Qui è corto?
   double-sound: La doppia ha un suono lungo, come le due N di «panna». Qui è lungo?
   split-double: 'Batti le mani a ogni sillaba. La doppia si divide: una lettera prima, una dopo.'
@@ -31,7 +31,7 @@ levels:
     - id: 102
       type: choice
       instruction: tap-double
-      prompt: Che cosa mangiamo?
+      prompt: Siamo a tavola.
       options: [pizza, pane, mela]
       pictures: { pizza: pizza, pane: bread, mela: red-apple }
       answer: pizza
@@ -209,7 +209,7 @@ levels:
       silentOptions: yes
       hint: say-slowly
       wrongHints: { tt: double-sound }
-      explanation: 'In «matita» il suono T è corto: si scrive con una sola T.'
+      explanation: 'In «matita» il suono T è corto: non serve la doppia.'
     - id: 207
       type: syllable
       instruction: order-syllables
@@ -283,7 +283,7 @@ levels:
       instruction: gap-word
       picture: old-man
       prompt: Mio ___ mi legge una fiaba.
-      say: Mio nonno mi legge una fiaba.
+      say: Mio ___ mi legge una fiaba.
       options: [nonno, nono]
       answer: nonno
       hint: meaning
@@ -294,7 +294,7 @@ levels:
       instruction: gap-word
       picture: dog
       prompt: Il ___ abbaia.
-      say: Il cane abbaia.
+      say: Il ___ abbaia.
       options: [canne, cane]
       answer: cane
       hint: meaning
@@ -323,7 +323,7 @@ levels:
       instruction: gap-word
       picture: strawberry
       prompt: La fragola matura è ___.
-      say: La fragola matura è rossa.
+      say: La fragola matura è ___.
       options: [rossa, rosa]
       answer: rossa
       hint: meaning
@@ -352,7 +352,7 @@ levels:
       instruction: gap-word
       picture: house
       prompt: Stasera resto a ___.
-      say: Stasera resto a casa.
+      say: Stasera resto a ___.
       options: [cassa, casa]
       answer: casa
       hint: meaning

@@ -13,7 +13,9 @@ hints:
   third-person: "«È» con l'accento è un verbo: va con «lui», «lei» o una cosa sola. Serve qui?"
   siamo: '«Noi» va con «siamo»: vuol dire io e altri. Di chi parla la frase?'
   siete: '«Voi» va con «siete»: vuol dire tu e altri. Di chi parla la frase?'
+  two-people: Qui le persone sono due. Insieme sono «noi», «voi» o «loro»?
   try-era: Prova a dire la frase con «era». Dove «era» funziona, ci va il verbo essere.
+  is-verb: "«È» con l'accento è un verbo. Prova a dire «era» al suo posto: la frase funziona?"
   joins: '«E» senza accento unisce, come in «pane e burro». Non è un verbo.'
 levels:
   1:
@@ -29,12 +31,12 @@ levels:
     - id: 102
       type: gapDrag
       instruction: gap-word
-      prompt: Tu ___ mio amico.
+      prompt: Tu ___ in cucina.
       options: [sei, è, sono]
       answer: sei
       hint: who
       wrongHints: { sono: sono, è: third-person }
-      explanation: 'Con «tu» si dice «sei»: tu sei mio amico.'
+      explanation: 'Con «tu» si dice «sei»: tu sei in cucina.'
     - id: 103
       type: gapDrag
       instruction: gap-word
@@ -192,7 +194,7 @@ levels:
       options: [siamo, è, siete, sono]
       answer: siamo
       hint: who
-      wrongHints: { sono: sono, siete: siete, è: third-person }
+      wrongHints: { sono: two-people, siete: siete, è: two-people }
       explanation: '«Io e Marta» vuol dire «noi»: noi siamo vicini.'
     - id: 207
       type: choice
@@ -221,7 +223,7 @@ levels:
       options: [siamo, sei, siete]
       answer: siete
       hint: who
-      wrongHints: { sei: sei, siamo: siamo }
+      wrongHints: { sei: two-people, siamo: siamo }
       explanation: '«Tu e Ivan» vuol dire «voi»: voi siete fratelli.'
     - id: 210
       type: choice
@@ -237,12 +239,12 @@ levels:
     - id: 211
       type: gapDrag
       instruction: gap-word
-      prompt: Oggi tu ___ il portiere.
+      prompt: Oggi tu ___ a scuola.
       options: [sono, è, sei, siete]
       answer: sei
       hint: who
       wrongHints: { siete: siete, è: third-person, sono: sono }
-      explanation: 'Con «tu» si dice «sei»: tu sei il portiere.'
+      explanation: 'Con «tu» si dice «sei»: tu sei a scuola.'
     - id: 212
       type: gapDrag
       instruction: gap-word
@@ -273,7 +275,7 @@ levels:
       options: [è, e]
       answer: e
       hint: try-era
-      wrongHints: { è: third-person }
+      wrongHints: { è: is-verb }
       explanation: "«E» unisce «pane» e «formaggio»: non vuole l'accento."
     - id: 303
       type: tapWord
@@ -293,7 +295,7 @@ levels:
       options: [e, è]
       answer: e
       hint: try-era
-      wrongHints: { è: third-person }
+      wrongHints: { è: is-verb }
       explanation: "«E» unisce «Luca» e «Sara»: non vuole l'accento."
     - id: 305
       type: gapDrag
@@ -324,7 +326,7 @@ levels:
       options: [e, è]
       answer: e
       hint: try-era
-      wrongHints: { è: third-person }
+      wrongHints: { è: is-verb }
       explanation: "«E» unisce due azioni, «corre» e «salta»: non vuole l'accento."
     - id: 308
       type: gapDrag
@@ -361,7 +363,7 @@ levels:
       options: [è, e]
       answer: e
       hint: try-era
-      wrongHints: { è: third-person }
+      wrongHints: { è: is-verb }
       explanation: "«E» unisce «la gomma» e «la matita»: non vuole l'accento."
     - id: 312
       type: gapDrag

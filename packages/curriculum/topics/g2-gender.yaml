@@ -54,7 +54,7 @@ levels:
     - id: 104
       type: choice
       instruction: tap-feminine
-      prompt: Apri lo zaino.
+      prompt: Ecco tre oggetti.
       options: [matita, libro, quaderno]
       pictures: { matita: pencil, libro: closed-book, quaderno: notebook }
       answer: matita
@@ -76,7 +76,7 @@ levels:
     - id: 106
       type: choice
       instruction: tap-masculine
-      prompt: Andiamo nell'orto.
+      prompt: Ecco tre verdure.
       options: [carota, pomodoro, cipolla]
       pictures: { pomodoro: tomato, carota: carrot, cipolla: onion }
       answer: pomodoro
@@ -217,7 +217,7 @@ levels:
     - id: 206
       type: choice
       instruction: tap-masculine
-      prompt: Che cosa c'è sul tavolo?
+      prompt: Ecco tre cose di casa.
       options: [un bicchiere, una cornice, una chiave]
       answer: un bicchiere
       hint: article
@@ -251,7 +251,7 @@ levels:
     - id: 209
       type: choice
       instruction: tap-feminine
-      prompt: Siamo a scuola.
+      prompt: Ecco tre nomi.
       options: [il cortile, la classe, lo scaffale]
       answer: la classe
       hint: article

@@ -229,8 +229,8 @@ levels:
       type: trueFalse
       instruction: true-false
       picture: mountain
-      prompt: '«Montagna» è un nome proprio.'
-      say: '«Montagna» è un nome proprio.'
+      prompt: 'È un nome proprio: «montagna».'
+      say: 'È un nome proprio: «montagna».'
       answer: Falso
       hint: which-kind
       explanation: '«Montagna» vale per tutte le montagne: è un nome comune.'

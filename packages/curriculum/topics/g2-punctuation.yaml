@@ -5,7 +5,7 @@ rule: Il punto fermo chiude la frase, il punto interrogativo fa una domanda, il 
 example: "Che fame! Che cosa c'è? Ci sono tre frutti: mele, pere e kiwi."
 instructions:
   name-last-mark: Tocca il nome dell'ultimo segno.
-  name-middle-mark: Tocca il nome del segno dentro la frase.
+  name-middle-mark: Quale segno c'è in mezzo alla frase?
   choose-mark: Tocca il segno giusto.
   gap-end: Chiudi la frase con il segno giusto.
   gap-reply: Chiudi la risposta con il segno giusto.
@@ -19,7 +19,7 @@ hints:
   exclamation-mark: Il punto esclamativo ha una riga dritta sopra il puntino. Mostra un'emozione.
   comma: La virgola è un segno con la codina. Separa le parole, ma non chiude la frase.
   colon: I due punti sono uno sopra l'altro. Annunciano un elenco o una spiegazione.
-  list: Trova l'elenco. Dove comincia? Quali parole sono vicine senza una «e» in mezzo?
+  list: Trova l'elenco. I due punti stanno prima. La virgola sta dentro, dove non c'è «e».
 levels:
   1:
     - id: 101
@@ -92,7 +92,7 @@ levels:
     - id: 108
       type: trueFalse
       instruction: true-false
-      prompt: '«Evviva!» ha il punto fermo.'
+      prompt: '«Evviva!» ha il punto interrogativo.'
       answer: Falso
       hint: look-at-shape
       explanation: '«Evviva!» mostra gioia e finisce con il punto esclamativo.'
@@ -276,7 +276,6 @@ levels:
       options: ['Invito Leo Sara e, Amir.', 'Invito, Leo Sara e Amir.', 'Invito Leo, Sara e Amir.']
       answer: Invito Leo, Sara e Amir.
       hint: list
-      wrongHints: { 'Invito, Leo Sara e Amir.': comma, 'Invito Leo Sara e, Amir.': comma }
       explanation: La virgola separa «Leo» e «Sara». Tra Sara e Amir c'è già «e».
     - id: 305
       type: gapDrag

@@ -14,7 +14,7 @@ instructions:
   gap-future: Metti nello spazio il verbo al futuro.
 hints:
   when-word: Cerca la parola che dice quando. È già successo, succede ora o deve succedere?
-  check-verb: 'Confronta il verbo con questi: «ho cantato» o «cantavo», «canto», «canterò».'
+  check-verb: 'Confronta il verbo: ieri «cantavo» o «ho cantato», adesso «canto», domani «canterò».'
   past: Il passato è per ciò che è già successo, come «ho cantato» o «cantavo».
   present: Il presente è per ciò che succede adesso, come «io canto».
   future: Il futuro è per ciò che deve ancora succedere, come «io canterò».
