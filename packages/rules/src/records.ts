@@ -75,6 +75,10 @@ export const sessionRecord = v.pipe(
     ({ itemIds, dealt, index, outcomes }) =>
       dealt.length === itemIds.length && index < itemIds.length && [0, 1].includes(outcomes.length - index),
   ),
+  v.check(
+    ({ outcomes, correctFirstTry }) =>
+      correctFirstTry === outcomes.filter((outcome) => outcome === 'first').length,
+  ),
 )
 
 export const resultRecord = v.object({

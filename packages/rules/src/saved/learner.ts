@@ -50,7 +50,8 @@ export function reduceLearner(learner: Learner, event: LearnerEvent, turn: Turn)
 
 /** The points that an event pays. An item pays in the very change that ends it, so it pays once. */
 export function pointsEarned(before: Learner, after: Learner, event: LearnerEvent): number {
-  if (event.type === 'gameScored') return event.points
+  // A total that is not a whole number would make the profile invalid, and lose all of its points.
+  if (event.type === 'gameScored') return Number.isSafeInteger(event.points) ? Math.max(0, event.points) : 0
   if (event.type !== 'played' || !before.session || !after.session) return 0
   return pointsFor(after.session.outcomes.slice(before.session.outcomes.length))
 }

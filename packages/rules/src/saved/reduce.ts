@@ -7,10 +7,16 @@ import {
   type DeviceEvent,
   type LearnerEvent,
   type Occasion,
+  type ProfileFields,
   type Saved,
 } from './state'
 
 const DAMAGED_VALUES_KEPT = 10
+
+/** A form may hand back the whole profile that it was opened with, and those points may be out of date. */
+function editable({ name, avatarColor, startGrade }: ProfileFields): ProfileFields {
+  return { name, avatarColor, startGrade }
+}
 
 function changeProfile(saved: Saved, id: string, changes: Partial<Profile>): Saved {
   return {
@@ -45,7 +51,9 @@ function withoutProfile(saved: Saved, id: string): Saved {
 function onDevice(saved: Saved, event: DeviceEvent, { at }: Occasion): Saved {
   switch (event.type) {
     case 'profileCreated': {
-      const { id, fields } = event
+      const { id } = event
+      if (saved.profiles.some((profile) => profile.id === id)) return saved
+      const fields = editable(event.fields)
       const firstIsPreReader = saved.profiles.length === 0 && fields.startGrade === 1
       return {
         ...saved,
@@ -55,7 +63,7 @@ function onDevice(saved: Saved, event: DeviceEvent, { at }: Occasion): Saved {
       }
     }
     case 'profileEdited':
-      return changeProfile(saved, event.id, event.fields)
+      return changeProfile(saved, event.id, editable(event.fields))
     case 'profileDeleted':
       return withoutProfile(saved, event.id)
     case 'settingsChanged':

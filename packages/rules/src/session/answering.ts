@@ -31,7 +31,15 @@ function tapped(item: Item, placed: Placement, option: number): Placement {
   return severalToFind ? moved(placed, option, chosen ? null : 0) : swapped(placed, option, 0)
 }
 
+/** Whether the item has the option and the place that a move names. */
+function isOnBoard(item: Item, move: AnswerMove): boolean {
+  const places: unknown[] = item.groups ?? (hasSlots(item) ? answersOf(item) : [item.answer])
+  if (move.type === 'tapGroup') return move.group in places
+  return move.option in item.options && (move.type === 'tap' || move.place === null || move.place in places)
+}
+
 export function changeDraft(item: Item, { placed, held }: Draft, move: AnswerMove): Draft {
+  if (!isOnBoard(item, move)) return { placed, held }
   switch (move.type) {
     case 'tap':
       return item.type === 'sort'

@@ -60,7 +60,8 @@ export function dealSession(plan: SessionPlan, drawn: Item[], random: Random): S
 export function itemsOfSession(session: Session, known: Item[]): Item[] | null {
   const items = session.dealt.flatMap(({ fingerprint, order }, index) => {
     const item = known.find(({ id }) => id === session.itemIds[index])
-    const everyOptionShown = item?.options.every((_, option) => order.includes(option))
+    const everyOptionShown =
+      item?.options.length === order.length && item.options.every((_, option) => order.includes(option))
     return item && everyOptionShown && fingerprintOf(item) === fingerprint ? [item] : []
   })
   const whole = items.length === session.itemIds.length

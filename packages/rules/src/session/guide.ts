@@ -51,6 +51,10 @@ export interface ResultAdvice {
 }
 
 export function guideAtResult(session: Session): ResultAdvice {
+  if (session.kind !== 'topic') {
+    const praise = session.kind === 'game' ? 'lapis.result.game' : 'lapis.result.assessment'
+    return { mood: 'celebrating', praise, suggestion: 'next', repeatRule: false }
+  }
   const stars = starsFor(session.correctFirstTry)
   const corrected = stars < 2 && session.outcomes.includes('second')
   return {

@@ -36,26 +36,31 @@ export class Keeper {
 
   dispatch(event: AppEvent): Promise<void> {
     const occasion = this.now()
+    const saved = reduce(this.state.saved, event, occasion)
     this.held.push([event, occasion])
-    this.update({ saved: reduce(this.state.saved, event, occasion) })
+    this.update({ saved })
     return this.sync()
   }
 
   /** Reads what is still unread and writes what is still unwritten, after any earlier call has ended. */
   sync(): Promise<void> {
-    this.queue = this.queue.then(async () => {
-      if (await this.readMissing()) {
-        const replayed = this.held.reduce(
-          (saved, [event, occasion]) => reduce(saved, event, occasion),
-          fromEntries(this.known),
-        )
-        this.update({ saved: replayed })
-      }
-      const committed = this.commit()
-      await this.disk.flush()
-      this.update({ notSaved: !committed || this.disk.behind, newerData: this.newer.size > 0 })
-    })
+    // A listener that throws fails its own call only. It must not stop all later saving.
+    const catchUp = (): Promise<void> => this.catchUp()
+    this.queue = this.queue.then(catchUp, catchUp)
     return this.queue
+  }
+
+  private async catchUp(): Promise<void> {
+    if (await this.readMissing()) {
+      const replayed = this.held.reduce(
+        (saved, [event, occasion]) => reduce(saved, event, occasion),
+        fromEntries(this.known),
+      )
+      this.update({ saved: replayed })
+    }
+    const committed = this.commit()
+    await this.disk.flush()
+    this.update({ notSaved: !committed || this.disk.behind, newerData: this.newer.size > 0 })
   }
 
   private update(changes: Partial<Kept>): void {
@@ -107,6 +112,11 @@ export class Keeper {
     return learnt
   }
 
+  /** While the list of profiles can't be written, the keys of a new profile would belong to no one. */
+  private mayWrite(key: string): boolean {
+    return !this.newer.has(key) && !(this.newer.has('profiles') && key.includes(':'))
+  }
+
   /** Hands the held events' changes to the disk, unless one of them is to a key that could not be read. */
   private commit(): boolean {
     const before = toEntries(fromEntries(this.known))
@@ -114,12 +124,16 @@ export class Keeper {
     const changed = [...new Set([...before.keys(), ...after.keys()])].filter(
       (key) => before.get(key) !== after.get(key) || this.repaired.has(key),
     )
+    // An unread session looks like none, so a reset would seem to leave it alone, and it would come back.
+    const cleared = this.held.flatMap(([event]) =>
+      event.type === 'progressReset' ? [`session:${event.profileId}`] : [],
+    )
     const unread = this.unreadKeys()
-    if (!this.journalRead || changed.some((key) => unread.includes(key))) return false
+    if (!this.journalRead || [...changed, ...cleared].some((key) => unread.includes(key))) return false
     for (const key of changed) {
       if (after.has(key)) this.known.set(key, after.get(key))
       else this.known.delete(key)
-      if (!this.newer.has(key)) this.disk.owe(key, after.get(key))
+      if (this.mayWrite(key)) this.disk.owe(key, after.get(key))
     }
     this.held = []
     this.repaired.clear()

@@ -1,0 +1,89 @@
+import { guideAtResult, guideInSession, play } from '..'
+import { times } from '../testing/app'
+import { choice, sort, threeWords, twoGaps } from '../testing/content'
+import { after, CHECK, drop, HINT, NEXT, SEEDS, tap, withOutcomes } from '../testing/playing'
+
+const guide = (item, ...moves) => guideInSession(after(item, ...moves), item, false)
+const sorted = (...groups) => groups.map((group, card) => drop(card, group))
+const onItem = (number) => play(withOutcomes(choice, times(number - 1, 'first'), { length: 5 }), choice, NEXT)
+
+test('he waits calmly, and says nothing more until the last item', () => {
+  expect(guideInSession(onItem(4), choice, false)).toEqual({ phase: 'asking', mood: 'calm' })
+  expect(guideInSession(onItem(5), choice, false)).toEqual({
+    phase: 'asking',
+    mood: 'calm',
+    lead: 'lapis.last',
+  })
+})
+
+test('he greets a child who comes back', () => {
+  expect(guideInSession(onItem(3), choice, true)).toMatchObject({ mood: 'greeting', lead: 'lapis.resumed' })
+})
+
+test('when tapped, once or twice, he thinks and gives the strategy hint', () => {
+  expect(guide(choice, HINT)).toEqual({ phase: 'hinting', mood: 'thinking', hintKey: 'strategy' })
+  expect(guide(choice, HINT, HINT)).toEqual(guide(choice, HINT))
+})
+
+test.each([
+  ['an option with its own hint', choice, [tap(1)], 'lapis.retry', 'no-accent'],
+  ['an option without one', choice, [tap(2)], 'lapis.retry', 'strategy'],
+  ['a wrong option after a free hint', choice, [HINT, tap(1)], 'lapis.retry', 'no-accent'],
+  ['one gap of two right', twoGaps, [tap(2), tap(1)], 'lapis.partlyRight', 'not-lo'],
+  ['both gaps wrong, the second with its own hint', twoGaps, [tap(1), tap(2)], 'lapis.retry', 'not-lo'],
+  ['two words of three', threeWords, [tap(0), tap(2)], 'lapis.findOne', 'strategy'],
+  ['one word of three and a wrong one', threeWords, [tap(0), tap(1)], 'lapis.findMore', 'a-verb'],
+  ['all three words and a wrong one', threeWords, [0, 1, 2, 4].map(tap), 'lapis.tooMany', 'a-verb'],
+  ['one card misplaced', sort, sorted(0, 1, 1, 1), 'lapis.move.1', 'you-eat-it'],
+  ['two cards misplaced', sort, sorted(0, 0, 0, 0), 'lapis.move.2', 'strategy'],
+])('after %s he encourages, with the hint for that mistake', (_name, item, moves, lead, hintKey) => {
+  expect(guide(item, ...moves, CHECK)).toEqual({ phase: 'hinting', mood: 'encouraging', lead, hintKey })
+})
+
+test('the hint for a mistake stays while the child answers again', () => {
+  expect(guide(choice, tap(1), CHECK, tap(2)).hintKey).toBe('no-accent')
+})
+
+test('after a mistake, tapping him gives the strategy, and tapping again the hint for the mistake', () => {
+  expect(guide(choice, tap(1), CHECK, HINT).hintKey).toBe('strategy')
+  expect(guide(choice, tap(1), CHECK, HINT, HINT).hintKey).toBe('no-accent')
+})
+
+test('after the second wrong try he explains', () => {
+  expect(guide(choice, tap(1), CHECK, tap(2), CHECK)).toMatchObject({ phase: 'shown', mood: 'explaining' })
+})
+
+test.each(['first', 'second'])(
+  'praise for a %s try is its own, and never the same twice running',
+  (outcome) => {
+    for (const seed of SEEDS) {
+      const [one, two] = [1, 2].map((count) =>
+        guideInSession(withOutcomes(choice, times(count, outcome), { length: 5, seed }), choice, false),
+      )
+      expect(one).toEqual({ phase: 'right', mood: 'happy', lead: expect.stringContaining(`.${outcome}.`) })
+      expect(two.lead).not.toBe(one.lead)
+    }
+  },
+)
+
+test.each([
+  [5, 'shown', 'celebrating', 'lapis.result.3', 'next', false],
+  [3, 'second', 'celebrating', 'lapis.result.2', 'next', false],
+  [1, 'shown', 'celebrating', 'lapis.result.1', 'again', false],
+  [0, 'second', 'encouraging', 'lapis.result.corrected', 'again', true],
+  [0, 'shown', 'encouraging', 'lapis.result.0', 'again', true],
+])(
+  'at a result of %i first tries and the rest %s he is %s',
+  (firsts, rest, mood, praise, suggestion, repeatRule) => {
+    const session = withOutcomes(choice, [...times(firsts, 'first'), ...times(5 - firsts, rest)])
+    expect(guideAtResult(session)).toEqual({ mood, praise, suggestion, repeatRule })
+  },
+)
+
+test.each([
+  ['review', 'lapis.result.assessment'],
+  ['final', 'lapis.result.assessment'],
+  ['game', 'lapis.result.game'],
+])('the result of a %s speaks of no stars', (kind, praise) => {
+  expect(guideAtResult(withOutcomes(choice, times(15, 'first'), { kind })).praise).toBe(praise)
+})
