@@ -142,9 +142,9 @@ describe('a failed read', () => {
     expect((await app.restart()).session).toBeNull()
   })
 
-  test('of a key of a deleted profile leaves nothing behind', async () => {
+  test.each(['session:gio', 'settings'])('of %s leaves nothing of a deleted profile', async (key) => {
     await app.start()
-    app = await app.restart(failingReads('session:gio'))
+    app = await app.restart(failingReads(key))
     await app.dispatch({ type: 'profileDeleted', id: 'gio' })
     await recover()
     expect(JSON.stringify(app.store.dump())).not.toContain('gio')

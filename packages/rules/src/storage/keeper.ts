@@ -11,6 +11,12 @@ export interface Kept {
   newerData: boolean
 }
 
+/** An unread key looks empty, so an event that clears something in it would seem to leave it alone. */
+function keysCleared(event: AppEvent): string[] {
+  if (event.type === 'progressReset') return [`session:${event.profileId}`]
+  return event.type === 'profileDeleted' ? ['settings'] : []
+}
+
 /**
  * Holds the state in memory and keeps storage in step with it. An event takes effect at once. It is
  * held until every key that it changes has been read, and is run again on whatever a late read brings.
@@ -124,10 +130,7 @@ export class Keeper {
     const changed = [...new Set([...before.keys(), ...after.keys()])].filter(
       (key) => before.get(key) !== after.get(key) || this.repaired.has(key),
     )
-    // An unread session looks like none, so a reset would seem to leave it alone, and it would come back.
-    const cleared = this.held.flatMap(([event]) =>
-      event.type === 'progressReset' ? [`session:${event.profileId}`] : [],
-    )
+    const cleared = this.held.flatMap(([event]) => keysCleared(event))
     const unread = this.unreadKeys()
     if (!this.journalRead || [...changed, ...cleared].some((key) => unread.includes(key))) return false
     for (const key of changed) {
