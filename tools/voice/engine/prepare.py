@@ -1,0 +1,117 @@
+"""Downloads Kokoro and Whisper, and converts them to run fast on a CPU."""
+
+import re
+import shutil
+import subprocess
+import tarfile
+
+import nncf
+import numpy as np
+import openvino as ov
+import openvino.opset13 as op
+from cache import CACHE, SPEECH, model_inputs
+from ctranslate2.converters import TransformersConverter
+from huggingface_hub import hf_hub_download
+
+KOKORO = "onnx-community/Kokoro-82M-v1.0-ONNX"
+CALIBRATION = [
+    "tˈokːa la rispˈosta ʤˈusta.",
+    "ʎi skojˈatːoli rakːˈɔlɡono le ɡjˈande nel bˈɔsko.",
+    "dˈove ˈaj mˈeSo il kwadˈɛrno di ʃˈɛnʦe?",
+    "ke bˈɛlla sorprˈeza ʧi avˈete fˈatːo!",
+    "lo ʦˈio prepˈara una tˈorta di ʧiljˈɛʤe, pˈɔi ɡwˈarda un rˈaɲɲo.",
+    "kwˈando pjˈɔve, restjˈamo in kˈaza a ʤokˈare.",
+    "ˈuva.",
+    "pˈeʃe.",
+    "kˈa.",
+]
+
+
+def fetch_voices() -> None:
+    """Kokoro's voice files are published in the kokoro-js package."""
+    archive = subprocess.check_output(["npm", "pack", "--silent", "kokoro-js@1.2.1"], cwd=CACHE, text=True)
+    with tarfile.open(CACHE / archive.strip()) as package:
+        for name in SPEECH["voices"]:
+            (CACHE / f"{name}.bin").write_bytes(package.extractfile(f"package/voices/{name}.bin").read())
+
+
+def replace_squared_sines(model: ov.Model) -> None:
+    """OpenVINO's sine is not vectorised. A polynomial gives sin² to four decimal places."""
+    turns = np.linspace(0, 0.5, 200)
+    first, *rest = np.polyfit(turns**2, np.sin(np.pi * turns) ** 2, 4).astype(np.float32)
+    for node in model.get_ordered_ops():
+        if node.get_type_name() == "Power" and (sine := node.input_value(0).get_node()).get_type_name() == "Sin":
+            turn = op.multiply(sine.input_value(0), np.float32(1 / np.pi))
+            offset = op.subtract(turn, op.round(turn, "half_to_even"))
+            square = op.multiply(offset, offset)
+            value = op.constant(first)
+            for coefficient in rest:
+                value = op.add(op.multiply(square, value), coefficient)
+            node.output(0).replace(value.output(0))
+    model.validate_nodes_and_infer_types()
+
+
+def quantise_vocoder(model: ov.Model) -> ov.Model:
+    """Only the residual convolutions become int8: they are half of the work."""
+    nodes = model.get_ops()
+    untouched = nncf.IgnoredScope(
+        types=list({node.get_type_name() for node in nodes} - {"Convolution", "Constant", "Parameter", "Result"}),
+        names=[
+            node.get_friendly_name()
+            for node in nodes
+            if node.get_type_name() == "Convolution" and not re.search("resblocks|noise_res", node.get_friendly_name())
+        ],
+        validate=False,
+    )
+    samples = [
+        dict(zip(["input_ids", "style", "speed"], [*model_inputs(phonemes), np.ones(1, np.float32)]))
+        for phonemes in CALIBRATION
+    ]
+    return nncf.quantize(
+        model,
+        nncf.Dataset(samples),
+        subset_size=len(samples),
+        preset=nncf.QuantizationPreset.MIXED,
+        ignored_scope=untouched,
+        advanced_parameters=nncf.AdvancedQuantizationParameters(
+            disable_bias_correction=True, overflow_fix=nncf.OverflowFix.DISABLE
+        ),
+    )
+
+
+def save_stages(model: ov.Model) -> None:
+    """Cuts the network in four, so that timing, pitch and energy can be edited on the way."""
+    tensors = {name: output for node in model.get_ops() for output in node.outputs() for name in output.get_names()}
+    tokens, style, speed = model.get_parameters()
+
+    def save(name: str, outputs: list[ov.Output], inputs: list[ov.Node]) -> None:
+        ov.save_model(ov.Model(outputs, inputs).clone(), CACHE / f"{name}.xml", compress_to_fp16=False)
+
+    def as_input(output: ov.Output, shape: list[int] | ov.PartialShape) -> ov.Node:
+        parameter = op.parameter(shape, np.float32)
+        for reader in output.get_target_inputs():
+            reader.replace_source_output(parameter.output(0))
+        return parameter
+
+    durations = tensors["/encoder/Clip_output_0"]
+    curves = [tensors["/encoder/F0_proj/Conv_output_0"], tensors["/encoder/N_proj/Conv_output_0"]]
+    features = tensors["/decoder/decoder/decode.3/Div_4_output_0"]
+    context = tensors["/encoder/predictor/text_encoder/Concat_4_output_0"]
+    save("timing", [durations, context], [tokens, style, speed])
+    timed = [tokens, style, as_input(durations, [1, -1])]
+    save("prosody", curves, [*timed, as_input(context, context.get_partial_shape())])
+    pitch, energy = (as_input(curve, [1, 1, -1]) for curve in curves)
+    save("decoder", [features], [*timed, pitch, energy])
+    save("vocoder", [tensors["waveform"]], [style, pitch, as_input(features, [1, 512, -1])])
+
+
+if __name__ == "__main__":
+    nncf.set_log_level(40)
+    fetch_voices()
+    shutil.copyfile(hf_hub_download(KOKORO, "tokenizer.json"), CACHE / "tokenizer.json")
+    kokoro = ov.Core().read_model(hf_hub_download(KOKORO, "onnx/model.onnx"))
+    replace_squared_sines(kokoro)
+    save_stages(quantise_vocoder(kokoro))
+    TransformersConverter("openai/whisper-small", copy_files=["tokenizer.json"]).convert(
+        str(CACHE / "whisper"), quantization="int8", force=True
+    )

@@ -1,0 +1,71 @@
+"""Worker: reads one job a line, {file, sentences} or {file, recording}, and writes its clip."""
+
+import hashlib
+import json
+import os
+import sys
+
+import numpy as np
+import pyloudnorm
+import soundfile
+from cache import CACHE, SETTINGS
+from kokoro import RATE, pause, say
+from scipy import signal
+
+VOCODER_WHISTLES_HZ = [4800, 9600]
+PEAK = 0.89
+SENTENCES = CACHE / "sentences"
+# Each file is written here and then moved, so that stopping never leaves half of one.
+DRAFT = CACHE / f"draft-{os.getpid()}.mp3"
+
+
+def trim(sound: np.ndarray) -> np.ndarray:
+    """Keeps what is within 45 dB of the loudest moment, and fades 30 ms beyond it on each side."""
+    margin = RATE * 30 // 1000
+    sound = np.pad(sound, margin)
+    power = np.convolve(sound**2, np.ones(RATE // 100), "same")
+    audible = np.flatnonzero(power > power.max() * 10**-4.5)
+    kept = sound[max(0, audible[0] - margin) : audible[-1] + margin]
+    return kept * signal.windows.tukey(len(kept), 2 * margin / len(kept))
+
+
+def cached_sentence(sentence: str) -> np.ndarray:
+    """Many texts share a sentence, and a correction seldom touches more than one."""
+    key = json.dumps([sentence, SETTINGS["speech"]]).encode()
+    file = SENTENCES / f"{hashlib.sha256(key).hexdigest()}.npy"
+    if not file.exists():
+        with DRAFT.open("wb") as draft:
+            np.save(draft, trim(say(sentence)).astype(np.float16))
+        DRAFT.replace(file)
+    return np.load(file).astype(np.float32)
+
+
+def synthesise(sentences: list[str]) -> np.ndarray:
+    """A sentence that is only a mark, as for a gap at the start, is only its pause."""
+    parts = []
+    for sentence in sentences:
+        parts += [cached_sentence(sentence)] if len(sentence) > 1 else []
+        parts.append(pause(sentence[-1]))
+    sound = np.concatenate(parts[:-1])
+    for whistle in VOCODER_WHISTLES_HZ:
+        sound = signal.lfilter(*signal.iirnotch(whistle, 40, RATE), sound)
+    return sound
+
+
+def read_recording(file: str) -> np.ndarray:
+    sound, rate = soundfile.read(file, always_2d=True)
+    return trim(signal.resample_poly(sound.mean(axis=1), RATE, rate))
+
+
+def level(sound: np.ndarray) -> np.ndarray:
+    loudness = pyloudnorm.Meter(RATE, block_size=0.1).integrated_loudness(sound)
+    return sound * min(10 ** ((SETTINGS["lufs"] - loudness) / 20), PEAK / np.abs(sound).max())
+
+
+SENTENCES.mkdir(exist_ok=True)
+for line in sys.stdin:
+    job = json.loads(line)
+    clip = read_recording(job["recording"]) if "recording" in job else synthesise(job["sentences"])
+    soundfile.write(DRAFT, level(clip), RATE, compression_level=SETTINGS["mp3Compression"], bitrate_mode="VARIABLE")
+    DRAFT.replace(job["file"])
+    print(json.dumps(job["file"]), flush=True)

@@ -1,0 +1,49 @@
+import { spawn } from 'node:child_process'
+import { availableParallelism } from 'node:os'
+import { createInterface } from 'node:readline'
+import { fromRoot, fromTool } from './paths'
+
+const PYTHON = fromRoot('.cache/voice/python/bin/python')
+
+export function workerCount(option: string | undefined): number {
+  const count = Number(option ?? availableParallelism())
+  if (!Number.isInteger(count) || count < 1) throw new Error('--workers takes a whole number from 1 up')
+  return count
+}
+
+/** Shares jobs among single-threaded Python workers, which answer each line of JSON with another. */
+export async function runWorkers<Job>(
+  worker: 'speak' | 'hear',
+  count: number,
+  jobs: Job[],
+  onAnswer: (job: Job, answer: string) => void,
+): Promise<void> {
+  const waiting = [...jobs]
+  const started = Date.now()
+  let done = 0
+
+  async function work(): Promise<void> {
+    const child = spawn(PYTHON, [fromTool('engine', `${worker}.py`)], {
+      stdio: ['pipe', 'pipe', 'inherit'],
+      env: { ...process.env, OMP_NUM_THREADS: '1', OPENBLAS_NUM_THREADS: '1', PYTHONUTF8: '1' },
+    })
+    child.on('error', (cause) => {
+      throw new Error('The voice engine is not installed: run npm run voice:setup', { cause })
+    })
+    const answers = createInterface({ input: child.stdout })[Symbol.asyncIterator]()
+    for (let job = waiting.shift(); job; job = waiting.shift()) {
+      child.stdin.write(`${JSON.stringify(job)}\n`)
+      const answer = await answers.next()
+      if (answer.done) throw new Error(`${worker}.py stopped at ${JSON.stringify(job)}`)
+      onAnswer(job, JSON.parse(answer.value))
+      done += 1
+      if (done % 25 === 0 || done === jobs.length) {
+        const minutes = (((Date.now() - started) / done) * (jobs.length - done)) / 60_000
+        console.error(`${done}/${jobs.length}, about ${Math.ceil(minutes)} min left`)
+      }
+    }
+    child.stdin.end()
+  }
+
+  await Promise.all(Array.from({ length: Math.min(count, jobs.length) }, work))
+}
