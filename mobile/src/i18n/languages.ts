@@ -17,7 +17,10 @@ export const LANGUAGES: Record<string, string> = {
 
 /** The first of these BCP-47 tags whose language the app has, else English. */
 export function pickLanguage(tags: string[]): string {
-  return tags.map((tag) => tag.toLowerCase().split(/[-_]/)[0]!).find((code) => Object.hasOwn(LANGUAGES, code)) ?? 'en'
+  return (
+    tags.map((tag) => tag.toLowerCase().split(/[-_]/)[0]!).find((code) => Object.hasOwn(LANGUAGES, code)) ??
+    'en'
+  )
 }
 
 export function directionOf(language: string): Direction {

@@ -1,4 +1,4 @@
-import type { Item } from './types'
+import { LEVELS, type Item, type Topic, type Worksheet } from './types'
 
 export function answersOf(item: Pick<Item, 'answer'>): string[] {
   return [item.answer].flat()
@@ -12,4 +12,17 @@ export function parsePicture(picture: string): { name: string; count: number } {
 
 export function picturesOf(item: Item): string[] {
   return [item.picture ?? [], Object.values(item.pictures ?? {})].flat()
+}
+
+export const WORKSHEET_FOLDER = 'mobile/assets/worksheets'
+
+export function worksheetsOf({ id, grade, titleKey }: Pick<Topic, 'id' | 'grade' | 'titleKey'>): Worksheet[] {
+  return LEVELS.map((difficulty) => ({
+    id: `${id}-${difficulty}`,
+    grade,
+    topicId: id,
+    difficulty,
+    file: `${WORKSHEET_FOLDER}/${id}-${difficulty}.pdf`,
+    titleKey,
+  }))
 }

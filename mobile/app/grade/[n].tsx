@@ -1,0 +1,1 @@
+export { GradeMapScreen as default } from '@/features/learn/GradeMapScreen'

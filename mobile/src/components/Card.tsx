@@ -1,0 +1,12 @@
+import type { ReactNode } from 'react'
+import { View, type ViewProps } from 'react-native'
+import { Heading } from './AppText'
+
+export function Card({ title, children, ...props }: ViewProps & { title?: string }): ReactNode {
+  return (
+    <View className="gap-3 rounded-lg border-2 border-line bg-white p-4" {...props}>
+      {title && <Heading>{title}</Heading>}
+      {children}
+    </View>
+  )
+}

@@ -1,0 +1,41 @@
+import { announce } from '@/services/access'
+import { colors, sizes } from '@lapis/theme'
+import { useEffect, type ReactNode } from 'react'
+import { TextInput, View, type TextInputProps } from 'react-native'
+import { useAppearance } from './appearance'
+import { AppText, typeStyle } from './AppText'
+import { Icon } from './Icon'
+
+export function Problem({ children, testID }: { children: string; testID?: string }): ReactNode {
+  useEffect(() => announce(children), [children])
+  return (
+    <View role="alert" testID={testID} className="flex-row items-center gap-2 rounded-md bg-amber-soft p-3">
+      <Icon name="notice" color="amber-deep" />
+      <AppText>{children}</AppText>
+    </View>
+  )
+}
+
+export function Field({
+  label,
+  problem,
+  ...props
+}: TextInputProps & { label: string; problem?: string }): ReactNode {
+  const look = useAppearance()
+  return (
+    <View className="gap-1">
+      <AppText heavy>{label}</AppText>
+      <TextInput
+        aria-label={label}
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        returnKeyType="done"
+        className="rounded-md border-2 border-outline bg-white px-3 py-2"
+        style={{ ...typeStyle(look, 'answer'), color: colors.ink, minHeight: sizes.target }}
+        {...props}
+      />
+      {problem && <Problem>{problem}</Problem>}
+    </View>
+  )
+}

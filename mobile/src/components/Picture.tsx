@@ -1,0 +1,26 @@
+import { pictureSvg } from '@/content/packs'
+import { parsePicture } from '@lapis/curriculum'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { Drawing } from './Drawing'
+
+/** Several of a thing stand in one row up to three, and in two rows beyond. */
+export function pictureBox(picture: string, size: number): { each: number; width: number } {
+  const { count } = parsePicture(picture)
+  const each = count === 1 ? size : size * (count <= 3 ? 0.62 : 0.5)
+  return { each, width: each * (count <= 3 ? count : Math.ceil(count / 2)) }
+}
+
+export function Picture({ picture, size }: { picture: string; size: number }): ReactNode {
+  const { name, count } = parsePicture(picture)
+  const { each, width } = pictureBox(picture, size)
+  const svg = pictureSvg(name)
+  return (
+    <View
+      className="flex-row flex-wrap content-center justify-center"
+      style={{ width: Math.ceil(width) + 1, height: size }}
+    >
+      {svg && Array.from({ length: count }, (_, copy) => <Drawing key={copy} svg={svg} size={each} />)}
+    </View>
+  )
+}

@@ -1,0 +1,18 @@
+import bundled from '@/generated/catalog.json'
+import type { Grade, Topic } from '@lapis/curriculum'
+
+export interface TopicEntry extends Pick<Topic, 'id' | 'grade' | 'titleKey' | 'picture'> {
+  /** For each game that is made of items, how many each level offers. */
+  rounds: Record<'articles' | 'sort', number[]>
+}
+
+/** Every topic, in teaching order. Their cards and items load on demand. */
+export const TOPICS = bundled.topics as TopicEntry[]
+
+export function findTopic(id: string | null | undefined): TopicEntry | undefined {
+  return TOPICS.find((topic) => topic.id === id)
+}
+
+export function gradePicture(grade: Grade): string {
+  return bundled.gradePictures[grade - 1]!
+}

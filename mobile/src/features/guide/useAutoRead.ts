@@ -1,0 +1,9 @@
+import { useSettings } from '@/stores/settings'
+import { say, type Effect } from '@/stores/voice'
+import { useEffect, useEffectEvent } from 'react'
+
+/** Each time `moment` changes: stops the voice, plays the effect, and says the texts if auto-read is on. */
+export function useAutoRead(moment: string, texts: string[], effect?: Effect): void {
+  const read = useEffectEvent(() => void say(useSettings.getState().autoRead ? texts : [], effect))
+  useEffect(() => read(), [moment])
+}

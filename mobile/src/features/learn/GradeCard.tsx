@@ -1,0 +1,40 @@
+import { useAppearance } from '@/components/appearance'
+import { AppText } from '@/components/AppText'
+import { Icon } from '@/components/Icon'
+import { ProgressBar } from '@/components/Meters'
+import { Picture } from '@/components/Picture'
+import { Tappable } from '@/components/Tappable'
+import { gradePicture, TOPICS } from '@/content/catalog'
+import type { Grade } from '@lapis/curriculum'
+import { completion, topicsOfGrade, type TopicProgress } from '@lapis/rules'
+import { sizes } from '@lapis/theme'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+export function GradeCard({ grade, progress }: { grade: Grade; progress: TopicProgress[] }): ReactNode {
+  const { t } = useTranslation()
+  const { zoom } = useAppearance()
+  const share = completion(progress, topicsOfGrade(TOPICS, grade))
+  const title = t('common.grade', { grade })
+  return (
+    <Tappable
+      testID={`grade-${grade}`}
+      label={title}
+      description={t('progress.completed', { percent: Math.round(share * 100) })}
+      radius="lg"
+      className="flex-row gap-3 p-3"
+      onPress={() => router.navigate(`/grade/${grade}`)}
+    >
+      <Picture picture={gradePicture(grade)} size={sizes.picture.normal * zoom} />
+      <View className="flex-1 items-start gap-1">
+        <AppText size="label" heavy>
+          {title}
+        </AppText>
+        <ProgressBar share={share} />
+      </View>
+      <Icon name="forward" color="outline" />
+    </Tappable>
+  )
+}

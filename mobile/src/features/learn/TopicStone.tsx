@@ -1,0 +1,51 @@
+import { useAppearance } from '@/components/appearance'
+import { Stars } from '@/components/Meters'
+import { Picture } from '@/components/Picture'
+import type { TopicEntry } from '@/content/catalog'
+import { LEVELS } from '@lapis/curriculum'
+import { playedLevels, topicStars, type TopicProgress } from '@lapis/rules'
+import { sizes } from '@lapis/theme'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Stone } from './Stone'
+
+interface Props {
+  topic: TopicEntry
+  step: number
+  progress: TopicProgress[]
+  suggested: boolean
+}
+
+export function TopicStone({ topic, step, progress, suggested }: Props): ReactNode {
+  const { t } = useTranslation()
+  const { zoom } = useAppearance()
+  const played = playedLevels(progress, topic.id)
+  const stars = topicStars(progress, topic.id)
+  return (
+    <Stone
+      testID={`stone-${topic.id}`}
+      step={step}
+      title={t(topic.titleKey)}
+      description={`${t('common.stars', { count: stars })}. ${t('map.levelsPlayed', { done: played.length, total: LEVELS.length })}`}
+      tone={suggested ? 'right' : 'plain'}
+      face={<Picture picture={topic.picture} size={sizes.picture.normal * zoom} />}
+      fill={suggested ? 'green' : played.length > 0 ? 'amber-soft' : 'sky-soft'}
+      onPress={() => router.navigate(`/topic/${topic.id}`)}
+    >
+      <View className="flex-row items-center gap-3">
+        <Stars count={stars} />
+        <View className="flex-row items-end gap-0.5">
+          {LEVELS.map((level) => (
+            <View
+              key={level}
+              className={`w-2 rounded-pill border ${played.includes(level) ? 'border-sky-deep bg-sky-deep' : 'border-outline'}`}
+              style={{ height: (level + 1) * 5 }}
+            />
+          ))}
+        </View>
+      </View>
+    </Stone>
+  )
+}

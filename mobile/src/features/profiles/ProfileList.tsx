@@ -1,0 +1,104 @@
+import { AppText } from '@/components/AppText'
+import { Button, IconButton } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { Confirm, Dialog } from '@/components/Dialog'
+import { Problem } from '@/components/Field'
+import { Tappable } from '@/components/Tappable'
+import { goHome } from '@/features/shell/GoHome'
+import { dispatch, useProfileId, useSaved } from '@/stores/saved'
+import { changeSettings } from '@/stores/settings'
+import { MAX_PROFILES, type Profile } from '@lapis/rules'
+import { sizes } from '@lapis/theme'
+import { useState, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { Avatar } from './Avatar'
+
+export function ProfileList({ onEdit }: { onEdit: (profile?: Profile) => void }): ReactNode {
+  const { t } = useTranslation()
+  const profiles = useSaved(({ saved }) => saved.profiles)
+  const activeId = useProfileId()
+  const [menuFor, setMenuFor] = useState<Profile>()
+  const [deleting, setDeleting] = useState<Profile>()
+  const [refused, setRefused] = useState(false)
+  const full = profiles.length >= MAX_PROFILES
+  const askToDelete = (profile: Profile): void => {
+    setMenuFor(undefined)
+    setDeleting(profile)
+  }
+  const remove = ({ id }: Profile): void => {
+    dispatch({ type: 'profileDeleted', id })
+    if (profiles.length === 1) goHome()
+  }
+  return (
+    <Card title={t('settings.profiles')}>
+      {profiles.map((profile, index) => {
+        const { id, name } = profile
+        const active = id === activeId
+        return (
+          <View key={id} className="flex-row flex-wrap items-center justify-end gap-1">
+            <Tappable
+              testID={`profile-row-${index}`}
+              label={t('profile.use', { name })}
+              chosen={active}
+              tone={active ? 'chosen' : 'plain'}
+              className="flex-row gap-2 px-2 py-1"
+              style={{ flexGrow: 1, minWidth: '55%', maxWidth: '100%' }}
+              onPress={() => changeSettings({ activeProfileId: id })}
+              onLongPress={() => setMenuFor(profile)}
+            >
+              <Avatar profile={profile} size={sizes.picture.small} />
+              <View className="shrink grow items-start">
+                <AppText heavy>{name}</AppText>
+                <AppText size="caption" color="muted">
+                  {t('common.points', { count: profile.points }) + (active ? ` · ${t('profile.inUse')}` : '')}
+                </AppText>
+              </View>
+            </Tappable>
+            <View className="flex-row gap-1">
+              <IconButton
+                testID={`profile-edit-${index}`}
+                icon="edit"
+                label={t('profile.editNamed', { name })}
+                onPress={() => onEdit(profile)}
+              />
+              <IconButton
+                testID={`profile-delete-${index}`}
+                icon="delete"
+                label={t('profile.deleteNamed', { name })}
+                onPress={() => askToDelete(profile)}
+              />
+            </View>
+          </View>
+        )
+      })}
+      <Button
+        testID="profile-add"
+        icon="add"
+        label={t('profile.add')}
+        onPress={() => (full ? setRefused(true) : onEdit())}
+      />
+      {full && refused && <Problem>{t('profile.full')}</Problem>}
+      {menuFor && (
+        <Dialog title={menuFor.name} onClose={() => setMenuFor(undefined)}>
+          <Button testID="menu-edit" icon="edit" label={t('profile.edit')} onPress={() => onEdit(menuFor)} />
+          <Button
+            testID="menu-delete"
+            icon="delete"
+            label={t('profile.delete')}
+            onPress={() => askToDelete(menuFor)}
+          />
+        </Dialog>
+      )}
+      {deleting && (
+        <Confirm
+          question={t('profile.deleteQuestion', { name: deleting.name })}
+          warning={t('profile.deleteWarning')}
+          action={t('profile.delete')}
+          onConfirm={() => remove(deleting)}
+          onClose={() => setDeleting(undefined)}
+        />
+      )}
+    </Card>
+  )
+}

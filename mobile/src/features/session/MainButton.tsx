@@ -1,0 +1,36 @@
+import { Button } from '@/components/Button'
+import { useSettling } from '@/components/useSettling'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+const ACTIONS = {
+  check: { testID: 'check', label: 'session.check', icon: 'check' },
+  next: { testID: 'next', label: 'session.next', icon: 'next' },
+  skipDemo: { testID: 'demo-skip', label: 'session.myTurn', icon: 'play' },
+} as const
+
+export type MainAction = keyof typeof ACTIONS
+
+interface Props {
+  action: MainAction
+  ready: boolean
+  /** Changes with every press, so that a double tap neither spends a try nor skips feedback. */
+  moment: string
+  onPress: () => void
+}
+
+export function MainButton({ action, ready, moment, onPress }: Props): ReactNode {
+  const { t } = useTranslation()
+  const settling = useSettling(moment)
+  const { testID, label, icon } = ACTIONS[action]
+  return (
+    <Button
+      testID={testID}
+      label={t(label)}
+      icon={icon}
+      tone={ready ? 'go' : 'idle'}
+      disabled={!ready || settling}
+      onPress={onPress}
+    />
+  )
+}

@@ -1,0 +1,35 @@
+import { useAppearance } from '@/components/appearance'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import type { Board } from './board'
+import { DragTile } from './DragTile'
+import { tileTextSize, tileWidth } from './layout'
+
+const SIDE = { roomy: 76, tight: 54 }
+
+/** The tiles for gaps and syllables. A placed tile leaves a grey copy, so the others never move. */
+export function Tray({ board }: { board: Board }): ReactNode {
+  const look = useAppearance()
+  const { item, order, placed, tried } = board
+  const size = tileTextSize(item)
+  const width = tileWidth(look, item, item.options, size)
+  const side = (width * 2 < look.width ? SIDE.roomy : SIDE.tight) * look.zoom
+  return (
+    <View className="flex-row flex-wrap justify-center gap-2" style={{ zIndex: 1 }}>
+      {order.map((option) => {
+        const away = placed[option] !== null
+        return (
+          <DragTile
+            key={option}
+            board={board}
+            option={option}
+            state={!away && tried.includes(option) ? 'tried' : undefined}
+            tone={away ? 'idle' : undefined}
+            size={size}
+            style={{ minWidth: Math.min(Math.max(side, width), look.width * 0.8), minHeight: side }}
+          />
+        )
+      })}
+    </View>
+  )
+}

@@ -1,0 +1,31 @@
+import { useAppearance } from '@/components/appearance'
+import { Icon } from '@/components/Icon'
+import { sizes } from '@lapis/theme'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import type { Board } from './board'
+import { columnWidth } from './layout'
+import { stateOf, Tile } from './Tile'
+
+/** Vero is always on the left with a thumb up, so the two can be told apart without reading. */
+export function TrueFalse({ board }: { board: Board }): ReactNode {
+  const look = useAppearance()
+  const width = columnWidth(look, 2)
+  return (
+    <View className="flex-row gap-2">
+      {(['yes', 'no'] as const).map((icon, option) => (
+        <Tile
+          key={icon}
+          board={board}
+          option={option}
+          state={stateOf(board, option)}
+          size="title"
+          className="gap-2 py-6"
+          style={{ width, minHeight: sizes.target }}
+        >
+          <Icon name={icon} size="hero" color={icon === 'yes' ? 'sky-deep' : 'violet-deep'} />
+        </Tile>
+      ))}
+    </View>
+  )
+}

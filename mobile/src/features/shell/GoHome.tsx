@@ -1,0 +1,12 @@
+import { router } from 'expo-router'
+import { useEffect } from 'react'
+
+export function goHome(): void {
+  router.dismissTo('/')
+}
+
+/** What an address that leads nowhere shows. */
+export function GoHome(): null {
+  useEffect(goHome, [])
+  return null
+}

@@ -1,0 +1,78 @@
+import { useAppearance, textWidth } from '@/components/appearance'
+import { AppText } from '@/components/AppText'
+import { Icon } from '@/components/Icon'
+import { Column } from '@/components/Scroll'
+import { chosenState } from '@/services/access'
+import { useProfileId } from '@/stores/saved'
+import { sizes } from '@lapis/theme'
+import { router, useIsFocused } from 'expo-router'
+import { Tabs } from 'expo-router/js-tabs'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import { ScreenGuard } from './ScreenGuard'
+
+const TABS = [
+  { name: 'index', href: '/', label: 'tabs.learn', icon: 'learn' },
+  { name: 'games', href: '/games', label: 'tabs.games', icon: 'games' },
+  { name: 'rewards', href: '/rewards', label: 'tabs.rewards', icon: 'trophy' },
+] as const
+
+function TabBar({ current }: { current: string | undefined }): ReactNode {
+  const { t } = useTranslation()
+  const look = useAppearance()
+  const hasProfile = useProfileId() !== undefined
+  if (!useIsFocused() || !hasProfile) return null
+  // Names too wide for the bar are left to the icons and to each screen's own title.
+  const named =
+    TABS.reduce((sum, { label }) => sum + Math.max(sizes.button, textWidth(look, t(label), 'caption')), 0) <=
+    look.width
+  return (
+    <View role="navigation" className="border-t-2 border-line bg-white py-1">
+      <Column className="flex-row">
+        {TABS.map(({ name, href, label, icon }) => {
+          const active = name === current
+          const color = active ? 'green-deep' : 'muted'
+          return (
+            <Pressable
+              key={name}
+              testID={`tab-${name}`}
+              role="button"
+              aria-label={t(label)}
+              {...chosenState(active)}
+              className="min-h-12 grow items-center justify-center rounded-md"
+              onPress={() => router.navigate(href)}
+            >
+              {({ pressed }) => (
+                <>
+                  <View className={`rounded-md px-4 py-2 ${active || pressed ? 'bg-green-soft' : ''}`}>
+                    <Icon name={icon} color={color} />
+                  </View>
+                  {named && (
+                    <AppText size="caption" heavy color={color}>
+                      {t(label)}
+                    </AppText>
+                  )}
+                </>
+              )}
+            </Pressable>
+          )
+        })}
+      </Column>
+    </View>
+  )
+}
+
+export function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={(screen) => <ScreenGuard {...screen} />}
+      tabBar={({ state }) => <TabBar current={state.routes[state.index]?.name} />}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  )
+}

@@ -1,0 +1,112 @@
+// Turns the content into the modules that the app imports, split so that each loads only when needed.
+import { GRADES, picturesOf, VOICE_FOLDER, WORKSHEET_FOLDER, type Item } from '@lapis/curriculum'
+import { loadCurriculum } from '@lapis/curriculum/src/load'
+import { suitsGame } from '@lapis/rules'
+import { globSync } from 'tinyglobby'
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs'
+import path from 'node:path'
+import { pictureSvgs } from '../content/pictures'
+import { allStrings } from '../content/strings'
+import { writePageStyles } from './page'
+
+const ROOT = path.join(__dirname, '../..')
+const OUT = path.join(ROOT, 'mobile/src/generated')
+const DEMO_POINTER = 'backhand-index-pointing-up'
+const GRADE_PICTURES = ['seedling', 'tulip', 'sunflower', 'deciduous-tree', 'snow-capped-mountain']
+
+const curriculum = loadCurriculum()
+const strings = allStrings(curriculum)
+
+function write(file: string, content: string | object): void {
+  mkdirSync(path.dirname(path.join(OUT, file)), { recursive: true })
+  writeFileSync(path.join(OUT, file), typeof content === 'string' ? content : JSON.stringify(content))
+}
+
+/** Writes one JSON file for each value, and a module that maps each name to its import. */
+function writeChunks(folder: string, values: Record<string, object>): void {
+  Object.entries(values).forEach(([name, value]) => write(`${folder}/${name}.json`, value))
+  const loaders = Object.keys(values).map(
+    (name) => `  '${name}': () => import('./${folder}/${name}.json'),\n`,
+  )
+  write(
+    `${folder}.ts`,
+    `export default {\n${loaders.join('')}} as Record<string, () => Promise<{ default: unknown }>>\n`,
+  )
+}
+
+function pack(items: Item[], morePictures: string[]): object {
+  const keys = items.flatMap((item) => [
+    item.instructionKey,
+    item.hintKey,
+    ...Object.values(item.wrongHints ?? {}),
+  ])
+  return {
+    items,
+    pictures: pictureSvgs([...items.flatMap(picturesOf), ...morePictures]),
+    italian: Object.fromEntries(keys.map((key) => [key, curriculum.strings[key]])),
+  }
+}
+
+/** Phones need each bundled file named in a `require`. A list is only run when one of its files is wanted. */
+function writeAssetLists(name: string, pattern: string, listOf: (file: string) => string): void {
+  const lists = new Map<string, string[]>()
+  for (const file of globSync(pattern, { cwd: ROOT }).sort()) {
+    const id = path.parse(file).name
+    lists.set(listOf(id), [
+      ...(lists.get(listOf(id)) ?? []),
+      `  '${id}': () => require('../../../../${file}'),\n`,
+    ])
+  }
+  lists.forEach((lines, list) => write(`${name}/${list}.js`, `module.exports = {\n${lines.join('')}}\n`))
+  const loaders = [...lists.keys()].map((list) => `  '${list}': () => require('./${name}/${list}.js'),\n`)
+  write(
+    `${name}.ts`,
+    `export default {\n${loaders.join('')}} as Record<string, () => Record<string, () => number>>\n`,
+  )
+}
+
+const itemsOf = (topicId: string): Item[] => curriculum.items.filter((item) => item.topicId === topicId)
+
+rmSync(OUT, { recursive: true, force: true })
+write('catalog.json', {
+  topics: curriculum.topics.map(({ id, grade, titleKey, picture, levels }) => ({
+    id,
+    grade,
+    titleKey,
+    picture,
+    rounds: Object.fromEntries(
+      (['articles', 'sort'] as const).map((game) => [
+        game,
+        levels.map(
+          (level) => itemsOf(id).filter((item) => item.level === level && suitsGame(item, game)).length,
+        ),
+      ]),
+    ),
+  })),
+  gradePictures: GRADE_PICTURES,
+  pictures: pictureSvgs(GRADE_PICTURES),
+  italian: Object.fromEntries(Object.entries(strings.it ?? {}).filter(([key]) => key.startsWith('lapis.'))),
+})
+write('demos.json', { ...pack(curriculum.demos, [DEMO_POINTER]), pointer: DEMO_POINTER })
+writeChunks(
+  'topics',
+  Object.fromEntries(
+    curriculum.topics.map((topic) => [topic.id, { topic, ...pack(itemsOf(topic.id), [topic.picture]) }]),
+  ),
+)
+writeChunks(
+  'grades',
+  Object.fromEntries(
+    GRADES.map((grade) => [
+      `grade-${grade}`,
+      pack(
+        [],
+        curriculum.topics.filter((topic) => topic.grade === grade).map(({ picture }) => picture),
+      ),
+    ]),
+  ),
+)
+writeChunks('strings', strings)
+writeAssetLists('clips', `${VOICE_FOLDER}/*.mp3`, (clip) => clip.slice(0, 1))
+writeAssetLists('sheets', `${WORKSHEET_FOLDER}/*.pdf`, (sheet) => sheet.slice(0, 2))
+writePageStyles(ROOT)
