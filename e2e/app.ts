@@ -24,13 +24,18 @@ export class App {
 
   /** Opens the app on a device that has stored this play (see `storedAfter`), and nothing else. */
   async openWith(play, path = '/') {
-    await this.open('/favicon.ico')
-    await this.page.evaluate(
-      (stored) => {
+    await this.openStored(await storedAfter(play), path)
+  }
+
+  async openStored(stored, path = '/') {
+    await this.page.addInitScript(
+      ([entries, once]) => {
+        if (window !== top || sessionStorage[once]) return
+        sessionStorage[once] = true
         localStorage.clear()
-        Object.assign(localStorage, stored)
+        Object.assign(localStorage, entries)
       },
-      await storedAfter(play),
+      [stored, crypto.randomUUID()],
     )
     await this.open(path)
   }
