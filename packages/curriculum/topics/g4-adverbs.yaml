@@ -15,6 +15,7 @@ hints:
   amount: Un avverbio di quantità risponde a «quanto?». Qui la domanda è un'altra.
   noun-or-verb: Guarda a quale parola si lega. L'aggettivo va con un nome, l'avverbio no.
   plural-test: Prova a cambiare singolare e plurale. L'aggettivo cambia, l'avverbio resta uguale.
+  which-question: Guarda una parola alla volta. Dice come, quando, dove o quanto?
 levels:
   1:
     - id: 101
@@ -133,7 +134,7 @@ levels:
       groups: [Di tempo, Di luogo]
       options: [adesso, laggiù, qui, ieri]
       answer: [ieri, adesso]
-      hint: ask-verb
+      hint: which-question
       explanation: '«Ieri» e «adesso» dicono quando. «Qui» e «laggiù» dicono dove.'
     - id: 203
       type: tapWord
@@ -167,7 +168,7 @@ levels:
       groups: [Di modo, Di quantità]
       options: [volentieri, abbastanza, velocemente, male]
       answer: [male, volentieri, velocemente]
-      hint: ask-verb
+      hint: which-question
       explanation: '«Male», «volentieri» e «velocemente» dicono come. «Abbastanza» dice quanto.'
     - id: 207
       type: choice
@@ -202,7 +203,7 @@ levels:
       groups: [Di luogo, Di tempo]
       options: [tardi, dappertutto, stasera, sempre]
       answer: [dappertutto]
-      hint: ask-verb
+      hint: which-question
       explanation: '«Dappertutto» dice dove. «Sempre», «tardi» e «stasera» dicono quando.'
     - id: 211
       type: tapWord

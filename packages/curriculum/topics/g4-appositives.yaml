@@ -14,8 +14,8 @@ hints:
   other-thing: L'apposizione e il nome che ha accanto indicano la stessa persona o cosa. È così qui?
   commas: Guarda le virgole. Cerca le parole che spiegano meglio il nome detto prima.
   noun-or-adjective: Guarda la parola che accompagna il nome. È un altro nome oppure un aggettivo?
-  attribute: L'attributo è un aggettivo e dice com'è qualcuno o qualcosa. Qui serve altro.
-  apposition: L'apposizione è un nome e dice chi è o che cos'è. Qui serve altro.
+  attribute: L'attributo è un aggettivo e dice com'è. Guarda quale parola dice chi è o che cos'è.
+  apposition: L'apposizione è un nome e dice chi è o che cos'è. Guarda quale parola dice com'è.
 levels:
   1:
     - id: 101
@@ -321,7 +321,7 @@ levels:
       options: [Mio nonno fischietta spesso., Il nonno Piero fischietta., Un nonno allegro fischietta.]
       answer: Il nonno Piero fischietta.
       hint: noun-or-adjective
-      wrongHints: { Mio nonno fischietta spesso.: attribute, Un nonno allegro fischietta.: attribute }
+      wrongHints: { Mio nonno fischietta spesso.: two-nouns, Un nonno allegro fischietta.: attribute }
       explanation: Il nome «nonno» è un'apposizione solo quando accompagna un altro nome, come «Piero».
     - id: 311
       type: tapWord

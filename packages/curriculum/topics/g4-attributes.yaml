@@ -13,8 +13,8 @@ hints:
   which-noun: Trova il nome che l'aggettivo accompagna. Che compito ha quel nome nella frase?
   subject-check: Trova il verbo e chiediti chi fa l'azione. L'aggettivo accompagna proprio quel nome?
   remove: Togli l'aggettivo. Se la frase resta incompleta, faceva parte del predicato.
-  with-essere: L'aggettivo che completa il verbo essere è il nome del predicato. Qui serve altro.
-  with-noun: L'attributo accompagna un nome e non completa il verbo essere. Qui serve altro.
+  with-essere: Il nome del predicato completa il verbo essere. Guarda dove sta ogni aggettivo.
+  with-noun: L'attributo accompagna un nome. Guarda se un aggettivo completa il verbo essere.
 levels:
   1:
     - id: 101

@@ -116,7 +116,7 @@ levels:
   2:
     - id: 201
       type: gapDrag
-      instruction: gap-word
+      instruction: gap-choice
       prompt: Il numero sette è pari ___ dispari?
       options: [e, ma, o]
       answer: o

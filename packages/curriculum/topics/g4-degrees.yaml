@@ -7,13 +7,16 @@ instructions:
   build-superlative: Forma il superlativo assoluto con le sillabe.
 hints:
   look-around: Trova l'aggettivo. Guarda come finisce e quali parole ha prima e dopo.
-  more: Il comparativo di maggioranza confronta due termini con «più». Qui serve altro.
-  less: Il comparativo di minoranza confronta due termini con «meno». Qui serve altro.
-  equal: Il comparativo di uguaglianza dice che due termini sono pari. Qui serve altro.
-  relative: Il superlativo relativo ha l'articolo e confronta con un gruppo. Qui serve altro.
-  absolute: Il superlativo assoluto è il grado più alto, senza confronti. Qui serve altro.
+  more: Il comparativo di maggioranza ha «più» e confronta solo due termini. È così qui?
+  less: Il comparativo di minoranza ha «meno» e confronta solo due termini. È così qui?
+  equal: Il comparativo di uguaglianza ha «come» o «quanto». Guarda se qui ci sono.
+  relative: Il superlativo relativo confronta con un gruppo. Guarda se qui c'è un gruppo.
+  absolute: Il superlativo assoluto non fa confronti. Guarda se qui c'è un confronto.
   plain-form: Ridillo con parole semplici. Usa «più» o «molto» e l'aggettivo di partenza.
   other-adjective: Questa forma ha un altro significato. Pensa all'aggettivo da cui parte.
+  other-degree: Questo è un altro grado. Rileggi quale cerchi e guarda le parole del confronto.
+  compares: Questa forma fa un confronto. Guarda se lo fa anche la parola tra virgolette.
+  add-ending: Comincia dall'inizio dell'aggettivo. Poi aggiungi «-issimo» o «-issima».
 levels:
   1:
     - id: 101
@@ -59,7 +62,7 @@ levels:
       options: [più, meno]
       answer: più
       hint: look-around
-      wrongHints: { meno: less }
+      wrongHints: { meno: other-degree }
       explanation: '«Più profondo» dice che il lago supera il fiume: è un comparativo di maggioranza.'
     - id: 106
       type: sort
@@ -78,7 +81,8 @@ levels:
         [Il miele è dolce come lo zucchero., Il tè è meno caldo del brodo., Il sole è più grande della luna.]
       answer: Il tè è meno caldo del brodo.
       hint: look-around
-      wrongHints: { Il sole è più grande della luna.: more, Il miele è dolce come lo zucchero.: equal }
+      wrongHints:
+        { Il sole è più grande della luna.: other-degree, Il miele è dolce come lo zucchero.: other-degree }
       explanation: '«Meno caldo del brodo» ha la parola «meno»: è un comparativo di minoranza.'
     - id: 108
       type: gapDrag
@@ -87,7 +91,7 @@ levels:
       options: [meno allegro di, allegro come, più allegro di]
       answer: allegro come
       hint: look-around
-      wrongHints: { più allegro di: more, meno allegro di: less }
+      wrongHints: { più allegro di: other-degree, meno allegro di: other-degree }
       explanation: '«Allegro come» mette alla pari Ugo e Mei: è un comparativo di uguaglianza.'
     - id: 109
       type: choice
@@ -114,7 +118,7 @@ levels:
       options: [più, meno]
       answer: meno
       hint: look-around
-      wrongHints: { più: more }
+      wrongHints: { più: other-degree }
       explanation: '«Meno larga» dice che la via è più stretta della piazza: è un comparativo di minoranza.'
     - id: 112
       type: choice
@@ -159,7 +163,7 @@ levels:
       prompt: Un grattacielo molto alto è…
       options: [tis, al, mo, si]
       answer: [al, tis, si, mo]
-      hint: look-around
+      hint: add-ending
       explanation: '«Altissimo» vuol dire molto alto: è il superlativo assoluto di «alto».'
     - id: 205
       type: choice
@@ -194,7 +198,7 @@ levels:
       prompt: Una festa molto bella è…
       options: [bel, lis, ma, si]
       answer: [bel, lis, si, ma]
-      hint: look-around
+      hint: add-ending
       explanation: '«Bellissima» vuol dire molto bella: è il superlativo assoluto di «bella».'
     - id: 209
       type: choice
@@ -203,7 +207,7 @@ levels:
       options: [Questo gioco è più nuovo del mio., Questo gioco è nuovissimo., È il gioco più nuovo di tutti.]
       answer: È il gioco più nuovo di tutti.
       hint: look-around
-      wrongHints: { Questo gioco è più nuovo del mio.: more, Questo gioco è nuovissimo.: absolute }
+      wrongHints: { Questo gioco è più nuovo del mio.: other-degree, Questo gioco è nuovissimo.: absolute }
       explanation: '«Il gioco più nuovo di tutti» confronta un gioco con un gruppo: è un superlativo relativo.'
     - id: 210
       type: sort
@@ -240,7 +244,7 @@ levels:
       options: [più buona, buonissima, grandissima]
       answer: buonissima
       hint: plain-form
-      wrongHints: { più buona: more, grandissima: other-adjective }
+      wrongHints: { più buona: compares, grandissima: other-adjective }
       explanation: '«Ottima» vuol dire buonissima: è un superlativo assoluto di «buona».'
     - id: 302
       type: sort
@@ -267,7 +271,7 @@ levels:
       options: [peggiore, pessimo, minimo]
       answer: pessimo
       hint: plain-form
-      wrongHints: { peggiore: more, minimo: other-adjective }
+      wrongHints: { peggiore: compares, minimo: other-adjective }
       explanation: '«Pessimo» vuol dire cattivissimo: è un superlativo assoluto di «cattivo».'
     - id: 305
       type: choice
@@ -276,7 +280,6 @@ levels:
       options: [buono, grande, piccolo, cattivo]
       answer: grande
       hint: plain-form
-      wrongHints: { buono: other-adjective, piccolo: other-adjective, cattivo: other-adjective }
       explanation: '«Maggiore» vuol dire più grande: è un comparativo di «grande».'
     - id: 306
       type: gapDrag
@@ -321,7 +324,7 @@ levels:
       options: [grandissima, piccolissima, più piccola]
       answer: piccolissima
       hint: plain-form
-      wrongHints: { più piccola: more, grandissima: other-adjective }
+      wrongHints: { più piccola: compares, grandissima: other-adjective }
       explanation: '«Minima» vuol dire piccolissima: è un superlativo assoluto di «piccola».'
     - id: 311
       type: sort

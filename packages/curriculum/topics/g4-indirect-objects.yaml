@@ -13,13 +13,14 @@ instructions:
   tap-cause: Tocca il complemento di causa.
 hints:
   ask: Leggi una parte alla volta, con la sua preposizione. A quale domanda risponde?
-  place: Il complemento di luogo risponde a «dove?» e indica un posto. Qui serve altro.
-  time: Il complemento di tempo risponde a «quando?» e indica un momento. Qui serve altro.
-  owner: Il complemento di specificazione dice di chi è una cosa. Qui serve altro.
-  receiver: Il complemento di termine dice a chi arriva qualcosa. Qui serve altro.
-  company: Il complemento di compagnia dice con chi si fa qualcosa. Qui serve altro.
-  means: Il complemento di mezzo dice quale strumento o veicolo si usa. Qui serve altro.
-  cause: Il complemento di causa dice per quale motivo accade qualcosa. Qui serve altro.
+  place: Il complemento di luogo risponde a «dove?». Guarda se qui si parla di un posto.
+  time: Il complemento di tempo risponde a «quando?». Guarda se qui si parla di un momento.
+  owner: Il complemento di specificazione dice di chi è una cosa. Guarda la preposizione.
+  receiver: Il complemento di termine dice a chi. Guarda se qui qualcuno riceve qualcosa.
+  company: Il complemento di compagnia dice con chi. Guarda se qui si sta insieme a qualcuno.
+  means: Il complemento di mezzo dice che cosa si usa. Guarda se c'è uno strumento.
+  cause: Il complemento di causa risponde a «perché?». Guarda se qui c'è un motivo.
+  other-question: Queste parole rispondono a un'altra domanda. Rileggi che cosa devi cercare.
 levels:
   1:
     - id: 101
@@ -81,7 +82,7 @@ levels:
       options: [In autunno, i ricci, cercano, cibo, nel bosco]
       answer: In autunno
       hint: ask
-      wrongHints: { nel bosco: place }
+      wrongHints: { nel bosco: other-question }
       explanation: '«In autunno» dice quando i ricci cercano cibo. «Nel bosco» invece dice dove.'
     - id: 108
       type: choice
@@ -99,7 +100,7 @@ levels:
       options: [Dopo pranzo, Samir, va, in biblioteca]
       answer: in biblioteca
       hint: ask
-      wrongHints: { Dopo pranzo: time }
+      wrongHints: { Dopo pranzo: other-question }
       explanation: '«In biblioteca» dice dove va Samir. «Dopo pranzo» invece dice quando.'
     - id: 110
       type: sort
@@ -117,7 +118,7 @@ levels:
       options: [La nave parte all'alba., La nave parte per Genova., La nave parte dal porto.]
       answer: La nave parte all'alba.
       hint: ask
-      wrongHints: { La nave parte dal porto.: place, La nave parte per Genova.: place }
+      wrongHints: { La nave parte dal porto.: other-question, La nave parte per Genova.: other-question }
       explanation: "«All'alba» dice quando parte la nave: è un complemento di tempo."
     - id: 112
       type: choice
@@ -171,7 +172,7 @@ levels:
       options: [Il cane, del pastore, corre, nel prato]
       answer: del pastore
       hint: ask
-      wrongHints: { nel prato: place }
+      wrongHints: { nel prato: other-question }
       explanation: '«Del pastore» dice di chi è il cane: è un complemento di specificazione.'
     - id: 206
       type: sort
@@ -198,7 +199,7 @@ levels:
       options: [Di sera, Emma, passeggia, con i genitori]
       answer: con i genitori
       hint: ask
-      wrongHints: { Di sera: time }
+      wrongHints: { Di sera: other-question }
       explanation: '«Con i genitori» dice con chi passeggia Emma: è un complemento di compagnia.'
     - id: 209
       type: choice
@@ -225,7 +226,7 @@ levels:
       options: [La mamma, di Luca, offre, un tè, agli ospiti]
       answer: agli ospiti
       hint: ask
-      wrongHints: { di Luca: owner }
+      wrongHints: { di Luca: other-question }
       explanation: '«Agli ospiti» dice a chi va il tè. «Di Luca» invece dice di chi è la mamma.'
     - id: 212
       type: choice
@@ -234,7 +235,7 @@ levels:
       options: [Lavo l'auto dello zio., Vado al lago con lo zio., Mando una foto allo zio.]
       answer: Lavo l'auto dello zio.
       hint: ask
-      wrongHints: { Vado al lago con lo zio.: company, Mando una foto allo zio.: receiver }
+      wrongHints: { Vado al lago con lo zio.: other-question, Mando una foto allo zio.: other-question }
       explanation: "«Dello zio» dice di chi è l'auto: è un complemento di specificazione."
   3:
     - id: 301
@@ -271,17 +272,17 @@ levels:
       options: [Lea, viaggia, in treno, con il papà]
       answer: in treno
       hint: ask
-      wrongHints: { con il papà: company }
+      wrongHints: { con il papà: other-question }
       explanation: Il treno è il veicolo che Lea usa. «Con il papà» invece è un complemento di compagnia.
     - id: 305
       type: choice
       instruction: choose-answer
-      prompt: "Restituisco il libro «a Amina».\nChe complemento è?"
+      prompt: "Restituisco il libro «a Samir».\nChe complemento è?"
       options: [Di specificazione, Di luogo, Di termine, Di compagnia]
       answer: Di termine
       hint: ask
       wrongHints: { Di luogo: place, Di specificazione: owner, Di compagnia: company }
-      explanation: '«A Amina» dice a chi restituisco il libro: è un complemento di termine.'
+      explanation: '«A Samir» dice a chi restituisco il libro: è un complemento di termine.'
     - id: 306
       type: sort
       instruction: sort-sentences
@@ -307,7 +308,7 @@ levels:
       options: [Al mattino, il traghetto, si ferma, per la nebbia]
       answer: per la nebbia
       hint: ask
-      wrongHints: { Al mattino: time }
+      wrongHints: { Al mattino: other-question }
       explanation: 'La nebbia è il motivo per cui il traghetto si ferma: è un complemento di causa.'
     - id: 309
       type: choice
@@ -343,5 +344,5 @@ levels:
       options: [In cortile, Teo, gonfia, la ruota, con la pompa]
       answer: con la pompa
       hint: ask
-      wrongHints: { In cortile: place }
+      wrongHints: { In cortile: other-question }
       explanation: 'La pompa è lo strumento che Teo usa per gonfiare: è un complemento di mezzo.'

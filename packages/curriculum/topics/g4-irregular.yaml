@@ -14,6 +14,7 @@ hints:
   not-regular: Questo verbo è irregolare. Non basta aggiungere la desinenza, cambia anche la radice.
   which-tense: Il futuro dice che cosa accadrà. Il passato remoto dice un fatto finito da tempo.
   other-tense: Questa forma è di un altro tempo. Rileggi quale tempo devi cercare.
+  same-meaning: Pensa a che cosa succede nella frase. Quale infinito dice la stessa cosa?
 levels:
   1:
     - id: 101
@@ -286,7 +287,7 @@ levels:
       prompt: "Il re volle un castello.\nDa che verbo viene «volle»?"
       options: [volere, voltare, volare]
       answer: volere
-      hint: which-tense
+      hint: same-meaning
       wrongHints: { volare: other-verb, voltare: other-verb }
       explanation: '«Volle» è il passato remoto di «volere». Quello di «volare» è «volò».'
     - id: 307

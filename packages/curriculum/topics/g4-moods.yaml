@@ -10,7 +10,7 @@ hints:
   purpose: 'Chiediti che cosa esprime il verbo: certezza, speranza, possibilità o un ordine?'
   indicative: L'indicativo dice un fatto certo, come «amo» o «amerò». Qui serve un altro modo.
   conditional: Il condizionale dice che cosa accadrebbe, come «amerei». Qui serve un altro modo.
-  subjunctive: Il congiuntivo esprime dubbi e speranze, spesso dopo «che» o «se». Qui serve altro.
+  subjunctive: Il congiuntivo dice dubbi, speranze o condizioni con «se». È così per questo verbo?
   imperative: L'imperativo dà un ordine o un consiglio a chi ascolta. Qui serve un altro modo.
   two-parts: Dividi la frase in due. Quale parte dice la condizione? Quale dice la conseguenza?
   person: Il modo va bene, ma il verbo va con un altro soggetto. Guarda chi fa l'azione.
@@ -304,7 +304,6 @@ levels:
       options: [avessi, volassi, volerei, avrei]
       answer: [avessi, volerei]
       hint: two-parts
-      wrongHints: { avrei: conditional, volassi: subjunctive }
       explanation: La condizione vuole il congiuntivo «avessi». La conseguenza il condizionale «volerei».
     - id: 309
       type: choice

@@ -246,7 +246,7 @@ levels:
     - id: 302
       type: choice
       instruction: choose-word
-      prompt: "Le mie scarpe sono vecchie.\nIl contrario di «vecchie» è…"
+      prompt: "Le mie scarpe sono vecchie.\nQui il contrario di «vecchie» è…"
       options: [giovani, usate, nuove]
       answer: nuove
       hint: context
@@ -291,7 +291,7 @@ levels:
     - id: 307
       type: choice
       instruction: choose-word
-      prompt: "Il caffè è dolce.\nIl contrario di «dolce» è…"
+      prompt: "Il caffè è dolce.\nQui il contrario di «dolce» è…"
       options: [severo, amaro, zuccherato, ripido]
       answer: amaro
       hint: context
@@ -327,7 +327,7 @@ levels:
     - id: 311
       type: choice
       instruction: choose-word
-      prompt: "Ho perso le chiavi.\nIl contrario di «perso» è…"
+      prompt: "Ho perso le chiavi.\nQui il contrario di «perso» è…"
       options: [vinto, trovato, smarrito]
       answer: trovato
       hint: context

@@ -11,9 +11,9 @@ hints:
   imperfect: L'imperfetto è un tempo semplice, come «amavo» e «temevo». Qui serve un altro tempo.
   remote: Il passato remoto è un tempo semplice, come «amai» e «amò». Qui serve un altro tempo.
   future: Il futuro semplice ha una parola sola, come «amerò». Qui serve un altro tempo.
-  perfect: Il passato prossimo ha l'ausiliare al presente, come «ho amato». Qui serve altro.
-  pluperfect: Nel trapassato prossimo l'ausiliare è all'imperfetto, «avevo amato». Qui serve altro.
-  future-perfect: Il futuro anteriore ha l'ausiliare al futuro, come «avrò amato». Qui serve altro.
+  perfect: Il passato prossimo è come «ho amato». C'è l'ausiliare? Guarda in che tempo è.
+  pluperfect: Il trapassato prossimo è come «avevo amato». C'è l'ausiliare? Guarda in che tempo è.
+  future-perfect: Il futuro anteriore è come «avrò amato». C'è l'ausiliare? Guarda in che tempo è.
 levels:
   1:
     - id: 101
