@@ -7,6 +7,7 @@ import { fromRoot, fromTool } from './paths'
 import { clipsToMake, compareClips, fingerprint, type Manifest } from './plan'
 import { pronounce } from './pronounce'
 import settings from './settings.json'
+import { takeFor } from './takes'
 import { spokenTexts } from './texts'
 import { runWorkers, workerCount } from './workers'
 
@@ -14,7 +15,7 @@ const MANIFEST = fromTool('manifest.json')
 const RECORDINGS = fromTool('recordings')
 
 type Clip = { text: string; file: string; fingerprint: string } & (
-  { sentences: string[] } | { recording: string }
+  { sentences: string[]; take: number } | { recording: string }
 )
 
 function describeClips(texts: string[]): Clip[] {
@@ -22,8 +23,15 @@ function describeClips(texts: string[]): Clip[] {
   return [...pronounce(texts)].map(([text, sentences]) => {
     const clip = { text, file: fromRoot(clipFile(text)) }
     const recorded = recordings.find((file) => path.parse(file).name === clipName(text))
-    if (!recorded)
-      return { ...clip, sentences, fingerprint: fingerprint(JSON.stringify([settings, sentences])) }
+    if (!recorded) {
+      const take = takeFor(sentences)
+      return {
+        ...clip,
+        sentences,
+        take,
+        fingerprint: fingerprint(JSON.stringify([settings, sentences, take])),
+      }
+    }
     const recording = path.join(RECORDINGS, recorded)
     return { ...clip, recording, fingerprint: fingerprint(JSON.stringify(settings), readFileSync(recording)) }
   })

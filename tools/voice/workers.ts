@@ -16,7 +16,7 @@ export async function runWorkers<Job>(
   worker: 'speak' | 'hear',
   count: number,
   jobs: Job[],
-  onAnswer: (job: Job, answer: string) => void,
+  onAnswer?: (job: Job, answer: string) => void,
 ): Promise<void> {
   const waiting = [...jobs]
   const started = Date.now()
@@ -35,7 +35,7 @@ export async function runWorkers<Job>(
       child.stdin.write(`${JSON.stringify(job)}\n`)
       const answer = await answers.next()
       if (answer.done) throw new Error(`${worker}.py stopped at ${JSON.stringify(job)}`)
-      onAnswer(job, JSON.parse(answer.value))
+      onAnswer?.(job, JSON.parse(answer.value))
       done += 1
       if (done % 25 === 0 || done === jobs.length) {
         const minutes = (((Date.now() - started) / done) * (jobs.length - done)) / 60_000

@@ -15,6 +15,8 @@ FRAME = 300
 SILENT_ENERGY = -9.2
 SILENT_PITCH = 2
 FADE_STEPS = 5
+LONG_SOUND = "(?<=ˈ)[aeiouɛɔ](?=[^aeiouɛɔSʃʦʣ][aeiou])|[Sʃ]|ll|mm|nn|ff|vv|rɾ|.ː"
+WORD_PHONEMES = 14
 # Frames that the vocoder is given before the first phoneme, and from the start of the last one.
 MARGIN_BEFORE, MARGIN_AFTER = 8, 26
 
@@ -42,9 +44,9 @@ def slow_down(curves: np.ndarray, frames: np.ndarray) -> np.ndarray:
     return curves[..., before] * (1 - share) + curves[..., before + 1] * share
 
 
-def say(sentence: str) -> np.ndarray:
+def say(sentence: str, take: int) -> np.ndarray:
     """A short sentence alone gets English vowels, so it is said after a lead-in that is cut off."""
-    lead_in = f"{SPEECH['leadIn']} " if len(sentence) < SPEECH["leadInBelow"] else ""
+    lead_in = f"{SPEECH['leadIns'][take]} " if len(sentence) < SPEECH["leadInBelow"] else ""
     phonemes = lead_in + sentence
     tokens, style = model_inputs(phonemes.replace("|", ","))
     marks = token_positions("[|,:…] ", phonemes)
@@ -55,6 +57,10 @@ def say(sentence: str) -> np.ndarray:
         steps[double - 1] += 1
     for double in token_positions("ː", phonemes):
         steps[double - 2 : double] += 1
+    if len(sentence) < WORD_PHONEMES:
+        # A lone word has no context to tell "ala" from "alla", so its long sounds are longer still.
+        for long in token_positions(LONG_SOUND, phonemes):
+            steps[long - 1] += long > len(lead_in)
     for mark in marks:
         steps[mark - 1 : mark + 2] = FADE_STEPS, 6 if phonemes[mark - 1] in ":…" else 3, 2
     starts = 2 * np.concatenate([[0], np.cumsum(steps)]).astype(int)
@@ -62,6 +68,10 @@ def say(sentence: str) -> np.ndarray:
     pitch, energy = (curve.ravel() for curve in prosody([tokens, style, steps[None], context]).to_tuple())
     for mark in marks:
         silence(pitch, energy, starts[mark - 1] + 6, starts[mark + 1])
+    if sentence.endswith("?"):
+        # The voice says a question exactly like a statement.
+        last_sound = starts[len(phonemes) - 1]
+        pitch *= np.interp(np.arange(len(pitch)), [last_sound - 8, last_sound + 10], [1, SPEECH["questionRise"]])
     features = decoder([tokens, style, steps[None], pitch[None, None], energy[None, None]])[0]
 
     first = starts[len(lead_in)] - MARGIN_BEFORE if lead_in else max(0, starts[1] - 2 * MARGIN_BEFORE)

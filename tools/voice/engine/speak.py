@@ -1,4 +1,4 @@
-"""Worker: reads one job a line, {file, sentences} or {file, recording}, and writes its clip."""
+"""Worker: reads one job a line, {file, sentences, take} or {file, recording}, and writes its clip."""
 
 import hashlib
 import json
@@ -29,22 +29,22 @@ def trim(sound: np.ndarray) -> np.ndarray:
     return kept * signal.windows.tukey(len(kept), 2 * margin / len(kept))
 
 
-def cached_sentence(sentence: str) -> np.ndarray:
+def cached_sentence(sentence: str, take: int) -> np.ndarray:
     """Many texts share a sentence, and a correction seldom touches more than one."""
-    key = json.dumps([sentence, SETTINGS["speech"]]).encode()
+    key = json.dumps([sentence, take, SETTINGS["speech"]]).encode()
     file = SENTENCES / f"{hashlib.sha256(key).hexdigest()}.npy"
     if not file.exists():
         with DRAFT.open("wb") as draft:
-            np.save(draft, trim(say(sentence)).astype(np.float16))
+            np.save(draft, trim(say(sentence, take)).astype(np.float16))
         DRAFT.replace(file)
     return np.load(file).astype(np.float32)
 
 
-def synthesise(sentences: list[str]) -> np.ndarray:
+def synthesise(sentences: list[str], take: int) -> np.ndarray:
     """A sentence that is only a mark, as for a gap at the start, is only its pause."""
     parts = []
     for sentence in sentences:
-        parts += [cached_sentence(sentence)] if len(sentence) > 1 else []
+        parts += [cached_sentence(sentence, take)] if len(sentence) > 1 else []
         parts.append(pause(sentence[-1]))
     sound = np.concatenate(parts[:-1])
     for whistle in VOCODER_WHISTLES_HZ:
@@ -65,7 +65,7 @@ def level(sound: np.ndarray) -> np.ndarray:
 SENTENCES.mkdir(exist_ok=True)
 for line in sys.stdin:
     job = json.loads(line)
-    clip = read_recording(job["recording"]) if "recording" in job else synthesise(job["sentences"])
+    clip = read_recording(job["recording"]) if "recording" in job else synthesise(job["sentences"], job["take"])
     soundfile.write(DRAFT, level(clip), RATE, compression_level=SETTINGS["mp3Compression"], bitrate_mode="VARIABLE")
     DRAFT.replace(job["file"])
     print(json.dumps(job["file"]), flush=True)
