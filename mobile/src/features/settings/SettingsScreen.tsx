@@ -15,6 +15,7 @@ import { View } from 'react-native'
 import { About } from './About'
 import { Gate } from './Gate'
 import { Notices } from './Notices'
+import { OfflineCard } from './OfflineCard'
 import { Preferences } from './Preferences'
 import { ProgressPage } from './ProgressPage'
 
@@ -71,6 +72,7 @@ export function SettingsScreen(): ReactNode {
         </Card>
       )}
       <Preferences />
+      <OfflineCard />
       <About />
       {resetting && profile && (
         <Confirm

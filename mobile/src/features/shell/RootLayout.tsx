@@ -1,7 +1,9 @@
 import { Message } from '@/features/guide/Message'
+import { keepOffline } from '@/services/offline'
+import { hideSplash, holdSplash } from '@/services/splash'
 import { useSettings } from '@/stores/settings'
 import { colors } from '@lapis/theme'
-import { SplashScreen, Stack } from 'expo-router'
+import { Stack } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { t } from 'i18next'
 import { useEffect, type ReactNode } from 'react'
@@ -10,7 +12,7 @@ import { ScreenGuard } from './ScreenGuard'
 import { Themed } from './Themed'
 import { useStartUp } from './useStartUp'
 
-void SplashScreen.preventAutoHideAsync()
+holdSplash()
 
 function Screens(): ReactNode {
   const animations = useSettings((settings) => settings.animations)
@@ -31,7 +33,8 @@ function Screens(): ReactNode {
 export function RootLayout(): ReactNode {
   const stage = useStartUp()
   useEffect(() => {
-    if (stage !== 'starting') SplashScreen.hide()
+    if (stage !== 'starting') hideSplash()
+    if (stage === 'ready') keepOffline()
   }, [stage])
   if (stage === 'starting') return null
   return (
