@@ -1,7 +1,8 @@
 // Serves a built web app on this computer only. Usage: node bin/serve.mjs <folder>
-import { once } from 'node:events'
 import { createServer } from 'node:http'
 import sirv from 'sirv'
+import { chosenPort, listen, LOOPBACK } from './port.mjs'
+import { fail } from './project.mjs'
 
 /**
  * Routes get index.html and missing files a 404.
@@ -11,13 +12,16 @@ import sirv from 'sirv'
  */
 export async function serve(folder, port) {
   // `dev` looks at the disk on each request, so a rebuilt folder is served without a restart.
-  const server = createServer(sirv(folder, { dev: true, etag: true, single: true }))
-  await once(server.listen(port, '127.0.0.1'), 'listening')
+  const server = createServer(sirv(folder, { dev: true, etag: true, single: true, ignores: ['\\.\\w+$'] }))
+  await listen(server, port)
   return server
 }
 
-if (process.argv[1]?.endsWith('serve.mjs')) {
-  const port = Number(process.env.PORT ?? 8080)
-  await serve(process.argv[2] ?? 'dist', port)
-  console.log(`http://localhost:${port}`)
+/** @param {string} folder */
+export async function serveAndTell(folder) {
+  const server = await serve(folder, chosenPort()).catch((error) => fail(error.message))
+  const { port } = /** @type {import('node:net').AddressInfo} */ (server.address())
+  console.log(`Lapis is at http://${LOOPBACK}:${port}/ (Ctrl+C stops it)`)
 }
+
+if (process.argv[1]?.endsWith('serve.mjs')) void serveAndTell(process.argv[2] ?? 'dist')

@@ -1,0 +1,5 @@
+import { buildDist } from './dist.mjs'
+import { install } from './project.mjs'
+
+install()
+buildDist()

@@ -1,0 +1,24 @@
+import { findChromium } from './chromium.mjs'
+import { buildDist } from './dist.mjs'
+import { install, run } from './project.mjs'
+
+/** @param {string} command */
+function step(command) {
+  console.log(`\n> ${command}`)
+  run(command)
+}
+
+install()
+process.env.CHROMIUM = findChromium()
+step('npm run --silent generate')
+step('eslint --max-warnings 0')
+step('prettier --check .')
+step('tsc')
+step('tsc -p mobile')
+step('knip')
+step('depcruise mobile/app mobile/src packages')
+step('npm run --silent voice:missing')
+step('jest')
+buildDist()
+step('tsx tools/build/phones.ts')
+step('playwright test')
