@@ -3,23 +3,29 @@ import { existsSync, readdirSync, statSync, writeFileSync } from 'node:fs'
 import { fromRoot, read, run } from './project.mjs'
 
 const SOURCES = ['package-lock.json', 'mobile', 'packages', 'tools']
-const MADE_BY_A_BUILD =
-  /\/(node_modules|\.[^/]+)$|^mobile\/(android|ios|src\/generated|public\/fonts|expo-env\.d\.ts)$/
 const STAMP = 'dist/.sources'
 
 /**
  * @param {string} file
+ * @param {string[]} ignored
  * @returns {string[]}
  */
-function listing(file) {
-  if (MADE_BY_A_BUILD.test(file)) return []
+function listing(file, ignored) {
+  if (ignored.some((name) => `/${file}`.endsWith(`/${name}`))) return []
   const stats = statSync(fromRoot(file))
   return stats.isDirectory()
-    ? readdirSync(fromRoot(file)).flatMap((name) => listing(`${file}/${name}`))
+    ? readdirSync(fromRoot(file)).flatMap((name) => listing(`${file}/${name}`, ignored))
     : [`${file} ${stats.size} ${stats.mtimeMs}`]
 }
 
-const fingerprint = () => createHash('sha256').update(SOURCES.flatMap(listing).join('\n')).digest('hex')
+/** Changes with any source. What git ignores is made by a build, and doesn't count. */
+function fingerprint() {
+  const ignored = read('.gitignore')
+    .trim()
+    .split(/\/?\s+|\/$/)
+  const files = SOURCES.flatMap((source) => listing(source, ignored))
+  return createHash('sha256').update(files.join('\n')).digest('hex')
+}
 
 export function buildDist() {
   const sources = fingerprint()

@@ -1,7 +1,6 @@
 // Adds to app.json what keeps a child's data on the phone.
 import type { ConfigContext, ExpoConfig } from 'expo/config'
 import { AndroidConfig, withAndroidManifest, withDangerousMod, XML } from 'expo/config-plugins'
-import path from 'node:path'
 
 /** What Expo's template and the libraries ask for. The app needs none of it. */
 const UNWANTED_PERMISSIONS = [
@@ -26,7 +25,7 @@ function withoutDeviceTransfer(config: ExpoConfig): ExpoConfig {
     'android',
     async (mod) => {
       await XML.writeXMLAsync({
-        path: path.join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml/no_extraction.xml'),
+        path: `${mod.modRequest.platformProjectRoot}/app/src/main/res/xml/no_extraction.xml`,
         xml: { 'data-extraction-rules': { 'cloud-backup': nothing, 'device-transfer': nothing } },
       })
       return mod
