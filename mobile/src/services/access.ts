@@ -3,9 +3,9 @@ import { AccessibilityInfo, type View, type ViewProps } from 'react-native'
 export type Direction = 'ltr' | 'rtl'
 
 /** Props that tell a screen reader the language of a view or a text. */
-export function inLanguage(language: string, _direction: Direction): ViewProps {
-  return { accessibilityLanguage: language }
-}
+export const inLanguage: (language: string, direction: Direction) => ViewProps = (language) => ({
+  accessibilityLanguage: language,
+})
 
 /** Props that say whether a button is chosen. */
 export function chosenState(chosen: boolean): ViewProps {
@@ -16,7 +16,8 @@ export function chosenState(chosen: boolean): ViewProps {
 export const liveRegion: ViewProps = {}
 
 export function announce(text: string): void {
-  AccessibilityInfo.announceForAccessibility(text)
+  // Queued, so that it doesn't collide with VoiceOver's reading of the button that was just pressed.
+  AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true })
 }
 
 /** A phone's screen reader keeps its place by itself, and moving it would cut an announcement short. */

@@ -1,5 +1,5 @@
 import clipLists from '@/generated/clips'
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio'
 import type { Play, Sound } from './sound'
 
 const EFFECTS = {
@@ -7,7 +7,8 @@ const EFFECTS = {
   finished: (): number => require('../../assets/sounds/finished.mp3'),
 }
 
-let audioMode: Promise<void> | undefined
+/** A player reports twice a second while it plays. One that is silent for this long never will again. */
+const STALLED_MS = 5000
 
 function assetOf(sound: Sound): number {
   const asset = 'effect' in sound ? EFFECTS[sound.effect] : clipLists[sound.clip.slice(0, 1)]?.()[sound.clip]
@@ -15,22 +16,45 @@ function assetOf(sound: Sound): number {
   return asset()
 }
 
+function playToEnd(player: AudioPlayer, stop: AbortSignal): Promise<void> {
+  let stalled: ReturnType<typeof setTimeout> | undefined
+  let updates: { remove(): void } | undefined
+  let started = false
+  return new Promise<void>((resolve, reject) => {
+    const awaitReport = (): void => {
+      clearTimeout(stalled)
+      stalled = setTimeout(() => reject(new Error('The player stalled')), STALLED_MS)
+    }
+    stop.addEventListener('abort', () => resolve())
+    updates = player.addListener('playbackStatusUpdate', (status) => {
+      // A call or unplugged headphones pause the player, and it never reports a finish.
+      const interrupted = started && status.timeControlStatus === 'paused'
+      started ||= status.playing
+      if (status.error) reject(new Error(status.error))
+      else if (status.didJustFinish || interrupted) resolve()
+      else awaitReport()
+    })
+    awaitReport()
+    player.play()
+  }).finally(() => {
+    clearTimeout(stalled)
+    updates?.remove()
+  })
+}
+
 export const play: Play = async (sound, stop) => {
   // A child who can't read depends on the voice, so it plays with the ringer switched off too.
-  await (audioMode ??= setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'duckOthers' }))
+  // Ducking would pump other apps' sound down and up between one clip and the next.
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' })
   if (stop.aborted) return
-  const player = createAudioPlayer(assetOf(sound))
+  // Otherwise iOS closes the session 100 ms after a clip, which stops the next if that is still loading.
+  const player = createAudioPlayer(assetOf(sound), { keepAudioSessionActive: true })
   try {
-    await new Promise<void>((resolve, reject) => {
-      stop.addEventListener('abort', () => resolve())
-      player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
-        if (error) reject(new Error(error))
-        else if (didJustFinish) resolve()
-      })
-      player.play()
-    })
+    await playToEnd(player, stop)
   } finally {
     player.pause()
+    // `remove` takes it off the module's list, and only `release` frees its decoder.
     player.remove()
+    player.release()
   }
 }

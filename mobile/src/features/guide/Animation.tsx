@@ -1,11 +1,12 @@
 import LottieView, { type AnimationObject } from 'lottie-react-native'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { FRAMES, type AnimationProps } from './moves'
 
 export function Animation({ source, part, size, still, onMoved }: AnimationProps): ReactNode {
   const view = useRef<LottieView>(null)
-  const [loaded, setLoaded] = useState(false)
+  // iOS loads the animation as the view mounts, before it can send events, so it never reports that.
+  const [loaded, setLoaded] = useState(Platform.OS === 'ios')
   useEffect(() => {
     if (loaded) view.current?.play(...FRAMES[part])
   }, [loaded, part])
