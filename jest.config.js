@@ -12,6 +12,7 @@ const transformIgnorePatterns = [`/node_modules/(?!(${shippedAsModules.join('|')
 
 const phone = (platform) => {
   const preset = require(`jest-expo/${platform}/jest-preset`)
+  const [babelJest, babelOptions] = preset.transform['\\.[jt]sx?$']
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -21,6 +22,8 @@ const phone = (platform) => {
     moduleNameMapper: { '\\.css$': '<rootDir>/src/testing/empty.ts', '^@/(.*)$': '<rootDir>/src/$1' },
     transform: {
       '\\.(pdf|mp3)$': require.resolve('jest-expo/src/preset/assetFileTransformer.js'),
+      // Metro handles the app's import() calls, and Jest does not.
+      '/mobile/src/.+\\.tsx?$': [babelJest, { ...babelOptions, plugins: ['dynamic-import-node'] }],
       ...preset.transform,
     },
     transformIgnorePatterns,
