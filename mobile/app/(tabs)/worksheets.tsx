@@ -1,0 +1,1 @@
+export { WorksheetsScreen as default } from '@/features/worksheets/WorksheetsScreen'
