@@ -5,6 +5,7 @@ const port = process.env.PORT ?? '4300'
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: process.env.SLOW ? '*.slow.ts' : '*.spec.ts',
   outputDir: `test-results/${port}`,
   fullyParallel: true,
   forbidOnly: true,

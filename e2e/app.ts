@@ -1,33 +1,34 @@
-import { solutionOf, tapsFor } from '@lapis/rules'
-import { test as base, expect } from '@playwright/test'
-import { itemById, wrongPlacement } from './content'
-import { storedAfter } from './seed'
+import type { Item } from '@lapis/curriculum'
+import { solutionOf, type Outcome, type Placement } from '@lapis/rules'
+import { test as base, expect, type Locator, type Page } from '@playwright/test'
+import { itemById, pressesOf, wrongPlacement } from './content'
+import { storedAfter, type Play } from './seed'
 
 /** Uses the app as a child or a grown-up does, through its test IDs. */
 export class App {
-  constructor(page, origin = '') {
-    this.page = page
-    this.origin = origin
-  }
+  constructor(
+    readonly page: Page,
+    readonly origin = '',
+  ) {}
 
-  id(testId) {
+  id(testId: string): Locator {
     return this.page.getByTestId(testId)
   }
 
-  async tap(...testIds) {
+  async tap(...testIds: string[]): Promise<void> {
     for (const testId of testIds) await this.id(testId).click()
   }
 
-  open(path = '/') {
-    return this.page.goto(this.origin + path)
+  async open(path = '/'): Promise<void> {
+    await this.page.goto(this.origin + path)
   }
 
   /** Opens the app on a device that has stored this play (see `storedAfter`), and nothing else. */
-  async openWith(play, path = '/') {
+  async openWith(play: Play, path = '/'): Promise<void> {
     await this.openStored(await storedAfter(play), path)
   }
 
-  async openStored(stored, path = '/') {
+  async openStored(stored: Record<string, string>, path = '/'): Promise<void> {
     await this.page.addInitScript(
       ([entries, once]) => {
         if (window !== top || sessionStorage[once]) return
@@ -35,60 +36,72 @@ export class App {
         localStorage.clear()
         Object.assign(localStorage, entries)
       },
-      [stored, crypto.randomUUID()],
+      [stored, crypto.randomUUID()] as const,
     )
     await this.open(path)
   }
 
-  async createProfile(name = 'Gio', grade = 2) {
+  async createProfile(name = 'Gio', grade = 2): Promise<void> {
     await this.id('profile-name').fill(name)
     await this.tap(`profile-grade-${grade}`, 'profile-create')
   }
 
-  async passGate() {
+  async passGate(): Promise<void> {
     await this.id('gate-hold').hover()
     await this.page.mouse.down()
     await this.id('gate-sum').waitFor()
     await this.page.mouse.up()
-    const [a, b] = (await this.id('gate-sum').textContent()).split('+').map(Number)
+    const [a = 0, b = 0] = (await this.id('gate-sum').innerText()).split('+').map(Number)
     await this.id('gate-answer').fill(String(a + b))
     await this.tap('gate-submit')
   }
 
-  async openSettings() {
+  async openSettings(): Promise<void> {
     await this.open('/settings')
     await this.passGate()
   }
 
-  async startLevel(topicId, level = 1) {
+  async startLevel(topicId: string, level = 1): Promise<void> {
     await this.open(`/topic/${topicId}`)
     await this.tap(`level-${level}`)
   }
 
   /** The item on screen, after skipping its demonstration. */
-  async item() {
+  async item(): Promise<Item> {
     const shown = this.page.locator('[data-testid^="item-"]')
     await shown.or(this.id('demo-skip')).waitFor()
     if (await this.id('demo-skip').isVisible()) await this.tap('demo-skip')
-    return itemById((await shown.getAttribute('data-testid')).slice('item-'.length))
+    return itemById((await shown.getAttribute('data-testid'))!.slice('item-'.length))
   }
 
   /** The test IDs to press, in order, to turn what is on screen into this answer. */
-  async pressesFor(item, placed) {
+  async pressesFor(item: Item, placed: Placement): Promise<string[]> {
     const chosen = await this.page
       .locator('[data-testid^="option-"][aria-pressed="true"]')
-      .evaluateAll((tiles) => tiles.map((tile) => tile.dataset.testid))
-    const presses = tapsFor(item, placed).map((move) =>
-      move.type === 'tap' ? `option-${move.option}` : `group-${move.group}`,
-    )
+      .evaluateAll((tiles) => tiles.map((tile) => tile.dataset.testid!))
+    const presses = pressesOf(item, placed)
     return item.type === 'sort' ? presses : [...chosen, ...presses]
   }
 
-  async give(item, placed) {
+  async give(item: Item, placed: Placement): Promise<void> {
     await this.tap(...(await this.pressesFor(item, placed)))
   }
 
-  async answer(right) {
+  /** Drags with the mouse, from the middle of one part to the middle of another. */
+  async drag(from: string, to: string, steps = 8): Promise<void> {
+    const [start, end] = [await this.middleOf(from), await this.middleOf(to)]
+    await this.page.mouse.move(start.x, start.y)
+    await this.page.mouse.down()
+    await this.page.mouse.move(end.x, end.y, { steps })
+    await this.page.mouse.up()
+  }
+
+  async middleOf(testId: string): Promise<{ x: number; y: number }> {
+    const { x, y, width, height } = (await this.id(testId).boundingBox())!
+    return { x: x + width / 2, y: y + height / 2 }
+  }
+
+  async answer(right: boolean): Promise<Item> {
     const item = await this.item()
     await this.give(item, right ? solutionOf(item) : wrongPlacement(item))
     await this.tap('check')
@@ -96,7 +109,7 @@ export class App {
   }
 
   /** Plays an item for each outcome: 'first', 'second' or 'shown'. Gives the items. */
-  async play(outcomes) {
+  async play(outcomes: Outcome[]): Promise<Item[]> {
     const played = []
     for (const outcome of outcomes) {
       if (outcome !== 'first') await this.answer(false)
@@ -106,22 +119,22 @@ export class App {
     return played
   }
 
-  async expectPoints(points) {
+  async expectPoints(points: number): Promise<void> {
     await this.open('/')
     await expect(this.id('home-points')).toHaveText(String(points))
   }
 
-  expectStars(testId, stars) {
+  expectStars(testId: string, stars: number): Promise<void> {
     return expect(this.id(testId)).toHaveAccessibleName(new RegExp(`^${stars} `))
   }
 }
 
-export const times = (count, outcome = 'first') => Array(count).fill(outcome)
+export const times = (count: number, outcome: Outcome = 'first'): Outcome[] => Array(count).fill(outcome)
 
 /** Every test fails on an uncaught error or on a request to another origin. */
-export const test = base.extend({
+export const test = base.extend<{ app: App }>({
   app: async ({ page, context }, provide) => {
-    const faults = []
+    const faults: unknown[] = []
     context.on('weberror', (error) => faults.push(error.error().stack))
     context.on('request', (request) => {
       if (!/^(data:|blob:|http:\/\/127\.0\.0\.1:)/.test(request.url())) faults.push(request.url())

@@ -1,5 +1,6 @@
+import type { Item } from '@lapis/curriculum'
 import { loadCurriculum } from '@lapis/curriculum/src/load'
-import { judge, solutionOf } from '@lapis/rules'
+import { judge, solutionOf, tapsFor, type Placement } from '@lapis/rules'
 import { allStrings } from '../tools/content/strings'
 
 const curriculum = loadCurriculum()
@@ -7,17 +8,24 @@ const curriculum = loadCurriculum()
 export const { topics, items } = curriculum
 export const strings = allStrings(curriculum)
 
-export const itemById = (id) => items.find((item) => item.id === id)
+export const itemById = (id: string): Item => items.find((item) => item.id === id)!
 
 /** A complete answer that is wrong. */
-export function wrongPlacement(item) {
+export function wrongPlacement(item: Item): Placement {
   const right = solutionOf(item)
-  if (item.type === 'sort') return right.map((group, option) => (option === 0 ? 1 - group : group))
+  if (item.type === 'sort') return right.map((group, option) => (option === 0 ? 1 - group! : group))
   const first = right.indexOf(0)
-  const swapWith = (other) =>
-    right.map((place, option) => (option === first ? right[other] : option === other ? 0 : place))
+  const swapWith = (other: number): Placement =>
+    right.map((place, option) => (option === first ? right[other]! : option === other ? 0 : place))
   return (
     right.map((_, other) => swapWith(other)).find((placed) => !judge(item, placed).correct) ??
     right.map((place, option) => (option === first ? null : place))
+  )
+}
+
+/** The test IDs to press, in order, to give this answer to an untouched item. */
+export function pressesOf(item: Item, placed: Placement): string[] {
+  return tapsFor(item, placed).map((move) =>
+    move.type === 'tapGroup' ? `group-${move.group}` : `option-${move.option}`,
   )
 }

@@ -1,15 +1,38 @@
-import { ITEM_TYPES } from '@lapis/curriculum'
-import { dealSession, drawItems, Keeper, solutionOf, tapsFor } from '@lapis/rules'
+import { ITEM_TYPES, type Grade, type Item, type Level } from '@lapis/curriculum'
+import {
+  dealSession,
+  drawItems,
+  Keeper,
+  solutionOf,
+  tapsFor,
+  type KeyValueStore,
+  type LearnerEvent,
+  type Move,
+  type Session,
+  type Settings,
+} from '@lapis/rules'
 import { randomUUID } from 'node:crypto'
 import { items, topics } from './content'
 
-/**
- * What a device would have stored after this much play, made by the real rules.
- * Each profile is `{ name, grade, played: [[topicId, level]], session: [item], demos }`; the last is active.
- */
-export async function storedAfter({ profiles = [{}], settings = {} }) {
-  const stored = new Map()
-  const store = {
+export interface Play {
+  /** The last one is active. */
+  profiles?: {
+    name?: string
+    grade?: Grade
+    /** Levels finished with three stars. */
+    played?: [topicId: string, level: Level][]
+    /** The items of a session that has just begun. */
+    session?: Item[]
+    /** The demonstrations are still to be seen. */
+    demos?: boolean
+  }[]
+  settings?: Partial<Settings>
+}
+
+/** What a device would have stored after this much play, made by the real rules. */
+export async function storedAfter({ profiles = [{}], settings = {} }: Play): Promise<Record<string, string>> {
+  const stored = new Map<string, string>()
+  const store: KeyValueStore = {
     get: async (key) => stored.get(key) ?? null,
     set: async (key, value) => void stored.set(key, value),
     remove: async (key) => void stored.delete(key),
@@ -26,9 +49,9 @@ export async function storedAfter({ profiles = [{}], settings = {} }) {
     { name = 'Gio', grade = 1, played = [], session, demos = false },
   ] of profiles.entries()) {
     const profileId = `profile-${index}`
-    const send = (event) => keeper.dispatch({ ...event, profileId })
-    const start = (drawn) => {
-      const { topicId, level } = drawn[0]
+    const send = (event: LearnerEvent): void => void keeper.dispatch({ ...event, profileId })
+    const start = (drawn: Item[]): Session => {
+      const { topicId, level } = drawn[0]!
       const plan = { id: randomUUID(), profileId, kind: 'topic', topicId, level, grade: null } as const
       const dealt = dealSession(plan, drawn, Math.random)
       send({ type: 'sessionStarted', session: dealt })
@@ -47,8 +70,8 @@ export async function storedAfter({ profiles = [{}], settings = {} }) {
         Math.random,
       )
       const { id: sessionId, itemIds } = start(drawn)
-      for (const item of itemIds.map((id) => drawn.find((candidate) => candidate.id === id))) {
-        const moves = [...tapsFor(item, solutionOf(item)), { type: 'check' }, { type: 'next' }]
+      for (const item of itemIds.map((id) => drawn.find((candidate) => candidate.id === id)!)) {
+        const moves: Move[] = [...tapsFor(item, solutionOf(item)), { type: 'check' }, { type: 'next' }]
         moves.forEach((move) => send({ type: 'played', sessionId, item, move }))
       }
     }

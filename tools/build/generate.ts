@@ -7,6 +7,8 @@ import { mkdirSync, rmSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { pictureSvgs } from '../content/pictures'
 import { allStrings } from '../content/strings'
+import { letterWidths } from './letters'
+import { copyPdfViewer } from '../worksheets/viewer'
 import { writePageStyles } from './page'
 
 const ROOT = path.join(__dirname, '../..')
@@ -106,7 +108,9 @@ writeChunks(
     ]),
   ),
 )
+write('letter-widths.json', letterWidths(ROOT))
 writeChunks('strings', strings)
 writeAssetLists('clips', `${VOICE_FOLDER}/*.mp3`, (clip) => clip.slice(0, 1))
 writeAssetLists('sheets', `${WORKSHEET_FOLDER}/*.pdf`, (sheet) => sheet.slice(0, 2))
 writePageStyles(ROOT)
+copyPdfViewer(ROOT)

@@ -1,8 +1,8 @@
 import { inLanguage } from '@/services/access'
 import { fontFamily } from '@/services/fonts'
 import { colors, fonts, LINE_HEIGHT, textSizes, type ColorName, type TextSize } from '@lapis/theme'
-import type { ReactNode } from 'react'
-import { Text, type TextProps, type TextStyle } from 'react-native'
+import { memo, type ReactNode } from 'react'
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native'
 import { useAppearance, type Appearance } from './appearance'
 
 export interface AppTextProps extends Omit<TextProps, 'style'> {
@@ -14,6 +14,16 @@ export interface AppTextProps extends Omit<TextProps, 'style'> {
   language?: string
 }
 
+const INKS = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+)
+const STYLES = StyleSheet.create({
+  wrapping: { flexShrink: 1, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+  ltr: { writingDirection: 'ltr' },
+  rtl: { writingDirection: 'rtl' },
+})
+
 export function typeStyle({ font, textScale }: Appearance, size: TextSize, heavy = false): TextStyle {
   const fontSize = textSizes[size] * textScale
   return {
@@ -23,13 +33,19 @@ export function typeStyle({ font, textScale }: Appearance, size: TextSize, heavy
   }
 }
 
+/** Keeps quoted Italian such as «l'» or «-are» left to right inside a right-to-left sentence. */
+function isolateQuotes(text: string): string {
+  return text.replace(/«[^«»\u0600-\u06ff]*»/g, '\u2066$&\u2069')
+}
+
 /** The one place where the font and the text size are applied. */
-export function AppText({
+export const AppText = memo(function AppText({
   size = 'body',
   heavy,
   color = 'ink',
   centered,
   language,
+  children,
   ...props
 }: AppTextProps): ReactNode {
   const look = useAppearance()
@@ -38,17 +54,18 @@ export function AppText({
     <Text
       {...inLanguage(language ?? look.language, direction)}
       {...props}
-      style={{
-        ...typeStyle(look, size, heavy),
-        color: colors[color],
-        flexShrink: 1,
-        maxWidth: '100%',
-        writingDirection: direction,
-        textAlign: centered ? 'center' : undefined,
-      }}
-    />
+      style={[
+        STYLES.wrapping,
+        STYLES[direction],
+        centered && STYLES.centered,
+        INKS[color],
+        typeStyle(look, size, heavy),
+      ]}
+    >
+      {direction === 'rtl' && typeof children === 'string' ? isolateQuotes(children) : children}
+    </Text>
   )
-}
+})
 
 export function Heading({ children, ...props }: AppTextProps): ReactNode {
   return (

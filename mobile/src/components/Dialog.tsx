@@ -52,23 +52,17 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
   )
 }
 
-interface ConfirmProps {
-  question: string
+interface EraseProps {
   warning: string
   action: string
   onConfirm: () => void
-  onClose: () => void
 }
 
-/** Asks before something is erased. The double tap that opened it can't also answer it. */
-export function Confirm({ question, warning, action, onConfirm, onClose }: ConfirmProps): ReactNode {
-  const settling = useSettling(question)
-  const confirm = (): void => {
-    onClose()
-    onConfirm()
-  }
+/** A dialog's last word before something is erased. The double tap that opened it can't also answer it. */
+export function Erase({ warning, action, onConfirm }: EraseProps): ReactNode {
+  const settling = useSettling(warning)
   return (
-    <Dialog title={question} onClose={onClose}>
+    <>
       <AppText>{warning}</AppText>
       <Button
         testID="dialog-confirm"
@@ -76,8 +70,8 @@ export function Confirm({ question, warning, action, onConfirm, onClose }: Confi
         icon="delete"
         label={action}
         disabled={settling}
-        onPress={confirm}
+        onPress={onConfirm}
       />
-    </Dialog>
+    </>
   )
 }

@@ -1,5 +1,5 @@
 import { colors, sizes, type ColorName } from '@lapis/theme'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useAppearance } from './appearance'
 import { Drawing } from './Drawing'
 import { ICONS, type IconName } from './icons'
@@ -12,9 +12,9 @@ interface Props {
 
 const MIRRORED: Partial<Record<IconName, IconName>> = { back: 'forward', forward: 'back' }
 
-export function Icon({ name, size = 'normal', color = 'ink' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 'normal', color = 'ink' }: Props): ReactNode {
   const { direction, zoom } = useAppearance()
   const [width, height, , , path] = ICONS[(direction === 'rtl' && MIRRORED[name]) || name].icon
   const svg = `<svg viewBox="0 0 ${width} ${height}"><path fill="${colors[color]}" d="${path}"/></svg>`
   return <Drawing svg={svg} size={sizes.icon[size] * zoom} />
-}
+})

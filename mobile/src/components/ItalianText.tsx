@@ -1,20 +1,20 @@
 import { hyphenateSync } from 'hyphen/it'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { textWidth, useAppearance } from './appearance'
 import { AppText, type AppTextProps } from './AppText'
 
 /** The borders and padding of the tile or bubble around the text. */
-const SURROUND = 32
+const SURROUND = 40
 
 /** Italian content: marked as Italian, left to right, and with a word too wide for the screen broken at its syllables. */
-export function ItalianText({
+export const ItalianText = memo(function ItalianText({
   children,
   size = 'answer',
   ...props
 }: AppTextProps & { children: string }): ReactNode {
   const look = useAppearance()
   const text = children.replace(/\p{L}{7,}/gu, (word) =>
-    textWidth(look, word, size) > look.width - SURROUND ? hyphenateSync(word) : word,
+    textWidth(look, word, size, props.heavy) > look.width - SURROUND ? hyphenateSync(word) : word,
   )
   return (
     <AppText
@@ -26,4 +26,4 @@ export function ItalianText({
       {text}
     </AppText>
   )
-}
+})

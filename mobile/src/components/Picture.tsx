@@ -1,6 +1,6 @@
 import { pictureSvg } from '@/content/packs'
 import { parsePicture } from '@lapis/curriculum'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Drawing } from './Drawing'
 
@@ -11,7 +11,13 @@ export function pictureBox(picture: string, size: number): { each: number; width
   return { each, width: each * (count <= 3 ? count : Math.ceil(count / 2)) }
 }
 
-export function Picture({ picture, size }: { picture: string; size: number }): ReactNode {
+export const Picture = memo(function Picture({
+  picture,
+  size,
+}: {
+  picture: string
+  size: number
+}): ReactNode {
   const { name, count } = parsePicture(picture)
   const { each, width } = pictureBox(picture, size)
   const svg = pictureSvg(name)
@@ -23,4 +29,4 @@ export function Picture({ picture, size }: { picture: string; size: number }): R
       {svg && Array.from({ length: count }, (_, copy) => <Drawing key={copy} svg={svg} size={each} />)}
     </View>
   )
-}
+})

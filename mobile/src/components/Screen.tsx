@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
 import { KeyboardAvoidingView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Heading } from './AppText'
 import { IconButton } from './Button'
 import { Column, Scroll, type ScrollHandle } from './Scroll'
@@ -19,8 +20,9 @@ interface Props {
 
 export function Screen({ title, onBack, header, footer, scrollRef, cue, children }: Props): ReactNode {
   const { t } = useTranslation()
+  const { top } = useSafeAreaInsets()
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
       {(title || header) && (
         <View className="border-b-2 border-line bg-white py-2">
           <Column className="min-h-12 flex-row items-center gap-3">

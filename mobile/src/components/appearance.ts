@@ -1,6 +1,7 @@
+import letterWidths from '@/generated/letter-widths.json'
 import type { Direction } from '@/services/access'
 import type { Settings } from '@lapis/rules'
-import { fonts, textSizes, type TextSize } from '@lapis/theme'
+import { textSizes, type TextSize } from '@lapis/theme'
 import { createContext, useContext } from 'react'
 
 export interface Appearance {
@@ -29,17 +30,15 @@ export function fontSizeOf({ textScale, systemScale }: Appearance, size: TextSiz
   return textSizes[size] * textScale * systemScale
 }
 
-/** A generous estimate, for choosing a layout before anything is drawn. Layouts still wrap when it falls short. */
-export function textWidth(look: Appearance, text: string, size: TextSize): number {
-  const { capital, small } = fonts[look.font]
-  const ems = [...text].reduce(
-    (sum, letter) => sum + (letter > '\u2e7f' ? 1 : letter === letter.toLowerCase() ? small : capital),
-    0,
-  )
-  return ems * fontSizeOf(look, size)
+/** The width of a line of text, for choosing a layout before anything is drawn. Layouts still wrap if it falls short. */
+export function textWidth(look: Appearance, text: string, size: TextSize, heavy = false): number {
+  const widths: Record<string, number> = letterWidths[look.font][heavy ? 'heavy' : 'regular']
+  let ems = 0
+  for (const letter of text) ems += widths[letter] ?? (letter > '\u2e7f' ? 1 : widths.n!)
+  return Math.ceil(ems * fontSizeOf(look, size))
 }
 
 /** Whether text is so large for the screen that things which share a row should stack. */
 export function isCramped(look: Appearance): boolean {
-  return textWidth(look, 'CONSONANTE', 'label') > look.width / 2 - 16
+  return textWidth(look, 'CONSONANTE', 'label', true) > look.width / 2 - 16
 }

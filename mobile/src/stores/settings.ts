@@ -1,6 +1,7 @@
 import { pickLanguage } from '@/i18n/languages'
+import { deviceLanguages } from '@/services/locale'
 import type { Settings } from '@lapis/rules'
-import { getLocales } from 'expo-localization'
+
 import { AccessibilityInfo } from 'react-native'
 import { create } from 'zustand'
 import { dispatch, useSaved } from './saved'
@@ -10,7 +11,7 @@ type Preferences = Omit<Settings, 'activeProfileId'>
 let reducedMotion = false
 
 function effective(chosen: Partial<Settings>): Preferences {
-  const tags = [chosen.uiLanguage ?? [], getLocales().map(({ languageTag }) => languageTag)].flat()
+  const tags = [chosen.uiLanguage ?? [], deviceLanguages()].flat()
   return {
     font: chosen.font ?? 'standard',
     textScale: chosen.textScale ?? 1,

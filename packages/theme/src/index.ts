@@ -32,6 +32,8 @@ export const tones = {
   right: { face: colors['green-soft'], edge: colors['green-deep'], ink: 'ink' },
   tried: { face: colors['amber-soft'], edge: colors.amber, ink: 'ink' },
   violet: { face: colors.violet, edge: '#8a5fe0', ink: 'ink' },
+  brandCard: { face: colors.white, edge: colors.sky, ink: 'ink' },
+  violetCard: { face: colors.white, edge: colors.violet, ink: 'ink' },
 } as const satisfies Record<string, { face: string; edge: string; ink: ColorName }>
 
 export type Tone = keyof typeof tones
@@ -83,7 +85,7 @@ export const sizes = {
 } as const
 
 /** The session frame's heights on a 360×640 phone at the default text size. */
-export const frame = { top: 56, instruction: 140, content: 108, answers: 264, button: 72 } as const
+export const frame = { top: 52, instruction: 160, content: 104, answers: 260, button: 64 } as const
 
 export const textSizes = {
   caption: 14,
@@ -99,10 +101,9 @@ export type TextSize = keyof typeof textSizes
 
 export const LINE_HEIGHT = 1.5
 
-/** `capital` and `small` are generous average letter widths, in ems, for judging what fits. */
 export const fonts = {
-  standard: { regular: 'Nunito-Bold', heavy: 'Nunito-Black', capital: 0.7, small: 0.54 },
-  dyslexic: { regular: 'OpenDyslexic-Regular', heavy: 'OpenDyslexic-Bold', capital: 0.92, small: 0.72 },
+  standard: { regular: 'Nunito-Bold', heavy: 'Nunito-Black' },
+  dyslexic: { regular: 'OpenDyslexic-Regular', heavy: 'OpenDyslexic-Bold' },
 } as const
 
 export const motion = {

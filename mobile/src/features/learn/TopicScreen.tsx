@@ -6,6 +6,7 @@ import { useAutoRead } from '@/features/guide/useAutoRead'
 import { VoiceButton } from '@/features/guide/VoiceButton'
 import { isSessionOf, isUnfinished, levelPlan } from '@/features/session/launch'
 import { useLauncher } from '@/features/session/useLauncher'
+import { useWarmSession } from '@/features/session/useWarmSession'
 import { GoHome } from '@/features/shell/GoHome'
 import { useLearner } from '@/stores/saved'
 import { cardSpeech, type Topic } from '@lapis/curriculum'
@@ -26,6 +27,7 @@ function TopicCard({ topic }: { topic: Topic }): ReactNode {
     (level) => isUnfinished(session) && isSessionOf(session, levelPlan(topic.id, level)),
   )
   const suggested = paused ?? suggestedLevel(progress, topic.id)
+  useWarmSession()
   useAutoRead(topic.id, [italianOf('lapis.topic')])
   return (
     <Screen cue title={t(topic.titleKey)} onBack={() => router.dismissTo(`/grade/${topic.grade}`)}>

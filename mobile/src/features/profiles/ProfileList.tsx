@@ -1,7 +1,7 @@
 import { AppText } from '@/components/AppText'
 import { Button, IconButton } from '@/components/Button'
 import { Card } from '@/components/Card'
-import { Confirm, Dialog } from '@/components/Dialog'
+import { Dialog, Erase } from '@/components/Dialog'
 import { Problem } from '@/components/Field'
 import { Tappable } from '@/components/Tappable'
 import { goHome } from '@/features/shell/GoHome'
@@ -18,15 +18,13 @@ export function ProfileList({ onEdit }: { onEdit: (profile?: Profile) => void })
   const { t } = useTranslation()
   const profiles = useSaved(({ saved }) => saved.profiles)
   const activeId = useProfileId()
-  const [menuFor, setMenuFor] = useState<Profile>()
-  const [deleting, setDeleting] = useState<Profile>()
+  // The long-press menu and the confirmation are one dialog, as iOS can't swap one modal for another at once.
+  const [asked, setAsked] = useState<{ profile: Profile; deleting: boolean }>()
   const [refused, setRefused] = useState(false)
   const full = profiles.length >= MAX_PROFILES
-  const askToDelete = (profile: Profile): void => {
-    setMenuFor(undefined)
-    setDeleting(profile)
-  }
+  const askToDelete = (profile: Profile): void => setAsked({ profile, deleting: true })
   const remove = ({ id }: Profile): void => {
+    setAsked(undefined)
     dispatch({ type: 'profileDeleted', id })
     if (profiles.length === 1) goHome()
   }
@@ -45,7 +43,7 @@ export function ProfileList({ onEdit }: { onEdit: (profile?: Profile) => void })
               className="flex-row gap-2 px-2 py-1"
               style={{ flexGrow: 1, minWidth: '55%', maxWidth: '100%' }}
               onPress={() => changeSettings({ activeProfileId: id })}
-              onLongPress={() => setMenuFor(profile)}
+              onLongPress={() => setAsked({ profile, deleting: false })}
             >
               <Avatar profile={profile} size={sizes.picture.small} />
               <View className="shrink grow items-start">
@@ -79,25 +77,36 @@ export function ProfileList({ onEdit }: { onEdit: (profile?: Profile) => void })
         onPress={() => (full ? setRefused(true) : onEdit())}
       />
       {full && refused && <Problem>{t('profile.full')}</Problem>}
-      {menuFor && (
-        <Dialog title={menuFor.name} onClose={() => setMenuFor(undefined)}>
-          <Button testID="menu-edit" icon="edit" label={t('profile.edit')} onPress={() => onEdit(menuFor)} />
-          <Button
-            testID="menu-delete"
-            icon="delete"
-            label={t('profile.delete')}
-            onPress={() => askToDelete(menuFor)}
-          />
+      {asked && (
+        <Dialog
+          title={
+            asked.deleting ? t('profile.deleteQuestion', { name: asked.profile.name }) : asked.profile.name
+          }
+          onClose={() => setAsked(undefined)}
+        >
+          {asked.deleting ? (
+            <Erase
+              warning={t('profile.deleteWarning')}
+              action={t('profile.delete')}
+              onConfirm={() => remove(asked.profile)}
+            />
+          ) : (
+            <>
+              <Button
+                testID="menu-edit"
+                icon="edit"
+                label={t('profile.edit')}
+                onPress={() => onEdit(asked.profile)}
+              />
+              <Button
+                testID="menu-delete"
+                icon="delete"
+                label={t('profile.delete')}
+                onPress={() => askToDelete(asked.profile)}
+              />
+            </>
+          )}
         </Dialog>
-      )}
-      {deleting && (
-        <Confirm
-          question={t('profile.deleteQuestion', { name: deleting.name })}
-          warning={t('profile.deleteWarning')}
-          action={t('profile.delete')}
-          onConfirm={() => remove(deleting)}
-          onClose={() => setDeleting(undefined)}
-        />
       )}
     </Card>
   )

@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Words don't fill a line to its end. */
-const RAGGED = 0.85
+const RAGGED = 0.8
 
 export function Bubble({ script, height, onAskHint }: Props): ReactNode {
   const { t } = useTranslation()
@@ -24,7 +24,7 @@ export function Bubble({ script, height, onAskHint }: Props): ReactNode {
   const lineWidth = (look.width - sizes.guide.small * look.zoom - spacing[6]) * RAGGED
   const fit = (lines: Line[], size: 'body' | 'label'): boolean => {
     const rows = lines.reduce(
-      (sum, line) => sum + Math.ceil(textWidth(look, textOf(line), size) / lineWidth),
+      (sum, line) => sum + Math.ceil(textWidth(look, textOf(line), size, line.heavy) / lineWidth),
       0,
     )
     return rows * fontSizeOf(look, size) * LINE_HEIGHT <= height - spacing[3]

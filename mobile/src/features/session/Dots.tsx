@@ -1,5 +1,5 @@
 import { SESSION_LENGTH } from '@lapis/rules'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** One dot an item, in fives. A finished dot looks the same however its item went. */
-export function Dots({ index, done, total }: Props): ReactNode {
+export const Dots = memo(function Dots({ index, done, total }: Props): ReactNode {
   const { t } = useTranslation()
   const label = t('home.place', { number: index + 1, total })
   const size = total > SESSION_LENGTH ? 'h-2 w-2 border' : 'h-4 w-4 border-2'
@@ -38,4 +38,4 @@ export function Dots({ index, done, total }: Props): ReactNode {
         ))}
     </View>
   )
-}
+})

@@ -108,7 +108,7 @@ export function Exercise({ session, item, justResumed = false, onMove, onLeave }
         </Column>
       </View>
       <Scroll ref={scroll} cue>
-        <View testID="zone-instruction" className="py-0.5" style={{ minHeight: zones.instruction }}>
+        <View testID="zone-instruction" className="pb-1" style={{ minHeight: zones.instruction }}>
           <Bubble script={script} height={zones.instruction - spacing[1]} onAskHint={askHint} />
         </View>
         <DraggingContext value={dragging}>

@@ -1,5 +1,5 @@
 import { inLanguage, moveFocus } from '@/services/access'
-import { spacing } from '@lapis/theme'
+
 import { useEffect, useRef, type ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Board } from './items/board'
@@ -27,20 +27,16 @@ export function Stage({ board, moment }: { board: Board; moment: string }): Reac
         ref={start}
         tabIndex={-1}
         testID="zone-content"
-        className="py-0.5"
+        className="pb-1"
         style={{ minHeight: room.content, zIndex: lifted ? 2 : 0 }}
       >
         <View
-          className={`grow justify-center rounded-lg px-1 ${demo ? '' : 'border-2 border-line bg-white'}`}
+          className={`grow justify-center rounded-lg px-1.5 ${demo ? '' : 'border-2 border-line bg-white'}`}
         >
           <Content key={item.id} board={board} />
         </View>
       </View>
-      <View
-        testID="zone-answers"
-        className="justify-center"
-        style={{ minHeight: room.answers, paddingVertical: spacing[0.5] }}
-      >
+      <View testID="zone-answers" className="justify-center" style={{ minHeight: room.answers }}>
         <Answers key={item.id} board={board} />
       </View>
     </View>

@@ -1,6 +1,6 @@
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
-import { Confirm } from '@/components/Dialog'
+import { Dialog, Erase } from '@/components/Dialog'
 import { Screen } from '@/components/Screen'
 import { Lapis } from '@/features/guide/Lapis'
 import { ProfileForm } from '@/features/profiles/ProfileForm'
@@ -9,9 +9,9 @@ import { goHome } from '@/features/shell/GoHome'
 import { dispatchForLearner, useProfile } from '@/stores/saved'
 import type { Profile } from '@lapis/rules'
 import { sizes } from '@lapis/theme'
-import { useState, type ReactNode } from 'react'
+import { useEffect, useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { BackHandler, Platform, View } from 'react-native'
 import { About } from './About'
 import { Gate } from './Gate'
 import { Notices } from './Notices'
@@ -28,6 +28,15 @@ export function SettingsScreen(): ReactNode {
   const [page, setPage] = useState<Page>({ name: 'gate' })
   const [resetting, setResetting] = useState(false)
   const toMain = (): void => setPage({ name: 'main' })
+  const inner = page.name === 'profile' || page.name === 'progress'
+  useEffect(() => {
+    if (!inner || Platform.OS !== 'android') return
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      setPage({ name: 'main' })
+      return true
+    })
+    return () => back.remove()
+  }, [inner])
   if (page.name === 'gate') {
     return (
       <Screen key="gate" title={t('gate.title')} onBack={goHome}>
@@ -75,13 +84,19 @@ export function SettingsScreen(): ReactNode {
       <OfflineCard />
       <About />
       {resetting && profile && (
-        <Confirm
-          question={t('settings.resetQuestion', { name: profile.name })}
-          warning={t('settings.resetWarning')}
-          action={t('settings.reset')}
-          onConfirm={() => dispatchForLearner({ type: 'progressReset' })}
+        <Dialog
+          title={t('settings.resetQuestion', { name: profile.name })}
           onClose={() => setResetting(false)}
-        />
+        >
+          <Erase
+            warning={t('settings.resetWarning')}
+            action={t('settings.reset')}
+            onConfirm={() => {
+              setResetting(false)
+              dispatchForLearner({ type: 'progressReset' })
+            }}
+          />
+        </Dialog>
       )}
     </Screen>
   )

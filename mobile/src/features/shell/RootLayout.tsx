@@ -20,6 +20,8 @@ function Screens(): ReactNode {
     <Stack
       screenOptions={{
         headerShown: false,
+        // On iOS a swipe anywhere would go back, and a dragged card is such a swipe.
+        gestureEnabled: false,
         animation: animations ? 'fade' : 'none',
         contentStyle: { backgroundColor: colors.ground },
       }}

@@ -4,7 +4,7 @@ import { Icon } from '@/components/Icon'
 import { Column } from '@/components/Scroll'
 import { chosenState } from '@/services/access'
 import { useProfileId } from '@/stores/saved'
-import { sizes } from '@lapis/theme'
+import { sizes, spacing } from '@lapis/theme'
 import { router, useIsFocused } from 'expo-router'
 import { Tabs } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
@@ -16,6 +16,7 @@ const TABS = [
   { name: 'index', href: '/', label: 'tabs.learn', icon: 'learn' },
   { name: 'games', href: '/games', label: 'tabs.games', icon: 'games' },
   { name: 'rewards', href: '/rewards', label: 'tabs.rewards', icon: 'trophy' },
+  { name: 'worksheets', href: '/worksheets', label: 'tabs.worksheets', icon: 'worksheet' },
 ] as const
 
 function TabBar({ current }: { current: string | undefined }): ReactNode {
@@ -25,8 +26,11 @@ function TabBar({ current }: { current: string | undefined }): ReactNode {
   if (!useIsFocused() || !hasProfile) return null
   // Names too wide for the bar are left to the icons and to each screen's own title.
   const named =
-    TABS.reduce((sum, { label }) => sum + Math.max(sizes.button, textWidth(look, t(label), 'caption')), 0) <=
-    look.width
+    TABS.reduce(
+      (sum, { label }) =>
+        sum + Math.max(sizes.button, textWidth(look, t(label), 'caption', true) + spacing[2]),
+      0,
+    ) <= look.width
   return (
     <View role="navigation" className="border-t-2 border-line bg-white py-1">
       <Column className="flex-row">

@@ -1,4 +1,4 @@
-import { useAppearance } from '@/components/appearance'
+import { isCramped, useAppearance } from '@/components/appearance'
 import { pictureBox } from '@/components/Picture'
 import { sizes } from '@lapis/theme'
 import type { ReactNode } from 'react'
@@ -38,6 +38,7 @@ export function Choice({ board }: { board: Board }): ReactNode {
           state={stateOf(board, option)}
           size={size}
           pictureAbove={columns > 1 && pictures.length > 0 ? pictureAbove : undefined}
+          pictureBeside={isCramped(look) ? undefined : minHeight * 0.72}
           style={{ width, minHeight: Math.max(minHeight, sizes.target) }}
         />
       ))}

@@ -7,6 +7,8 @@ interface Props {
   enabled: boolean
   /** The slot that the tile is dragged out of. */
   fromSlot?: number
+  /** The tile fills the width of a screen that scrolls, so a finger moving up or down scrolls instead. */
+  sidewaysOnly?: boolean
   style?: ViewStyle
   onTap: () => void
   onLift: () => void
@@ -22,7 +24,7 @@ const WOBBLE = 16
 const CLICK_MS = 50
 
 export function Draggable(props: Props): ReactNode {
-  const { enabled, style, children } = props
+  const { enabled, sidewaysOnly, style, children } = props
   const dragging = useContext(DraggingContext)
   const seat = useRef<View>(null)
   const latest = useRef(props)
@@ -46,7 +48,7 @@ export function Draggable(props: Props): ReactNode {
     const gesture = Gesture.Pan()
       .runOnJS(true)
       .enabled(enabled)
-      .minDistance(START_DISTANCE)
+
       .maxPointers(1)
       .onBegin(({ x, y, absoluteX, absoluteY }) => {
         start = { x: absoluteX, y: absoluteY }
@@ -78,12 +80,14 @@ export function Draggable(props: Props): ReactNode {
         if (Math.hypot(moved.x, moved.y) < WOBBLE) latest.current.onTap()
         else latest.current.onDrop(placeAfter(moved))
       })
+    if (sidewaysOnly) gesture.activeOffsetX([-START_DISTANCE, START_DISTANCE])
+    else gesture.minDistance(START_DISTANCE)
     return { pan: gesture, press: (): void => void (Date.now() > busyUntil && latest.current.onTap()) }
-  }, [dragging, enabled, offset])
+  }, [dragging, enabled, offset, sidewaysOnly])
 
   return (
     <View ref={seat} collapsable={false} style={{ maxWidth: '100%', zIndex: lifted ? 2 : 1, ...style }}>
-      <GestureDetector gesture={pan}>
+      <GestureDetector gesture={pan} touchAction={sidewaysOnly ? 'pan-y' : 'none'}>
         <Animated.View style={{ flexGrow: 1, transform: offset.getTranslateTransform() }}>
           {children(press)}
         </Animated.View>

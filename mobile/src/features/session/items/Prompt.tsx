@@ -1,9 +1,10 @@
 import { isCramped, textWidth, useAppearance, type Appearance } from '@/components/appearance'
 import { ItalianText } from '@/components/ItalianText'
 import { Picture, pictureBox } from '@/components/Picture'
+import { inLanguage } from '@/services/access'
 import { GAP, promptSpeech } from '@lapis/curriculum'
 import { sizes, spacing, type TextSize } from '@lapis/theme'
-import type { ReactNode } from 'react'
+import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import type { Board } from './board'
@@ -26,7 +27,7 @@ export function promptSize(
   const { picture, promptIt } = board.item
   const taken = picture ? pictureBox(picture, pictureSize(look, board)).width + spacing[3] : 0
   const fits = (size: TextSize): boolean =>
-    textWidth(look, promptIt, size) + extra(size) <= look.width - taken - PADDING * 2
+    textWidth(look, promptIt, size) + extra(size) <= look.width - taken - PADDING * 3
   return (promptIt.includes('\n') ? undefined : (['display', 'title'] as const).find(fits)) ?? 'answer'
 }
 
@@ -42,6 +43,7 @@ export function PromptRow({ board, children }: { board: Board; children: ReactNo
         role="img"
         aria-label={promptSpeech(board.item).replaceAll(GAP, ` (${t('session.gap')}) `)}
         className="absolute inset-0"
+        {...inLanguage('it', 'ltr')}
       />
       {picture && <Picture picture={picture} size={pictureSize(look, board)} />}
       {children}
@@ -49,7 +51,7 @@ export function PromptRow({ board, children }: { board: Board; children: ReactNo
   )
 }
 
-export function Prompt({ board }: { board: Board }): ReactNode {
+function PromptView({ board }: { board: Board }): ReactNode {
   const size = promptSize(useAppearance(), board)
   const { promptIt } = board.item
   return (
@@ -62,3 +64,9 @@ export function Prompt({ board }: { board: Board }): ReactNode {
     </PromptRow>
   )
 }
+
+/** It depends on the item and the room alone, so answering never redraws it. */
+export const Prompt = memo(
+  PromptView,
+  ({ board: a }, { board: b }) => a.item === b.item && a.room.content === b.room.content,
+)

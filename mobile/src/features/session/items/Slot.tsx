@@ -1,4 +1,4 @@
-import { useAppearance } from '@/components/appearance'
+import { useAppearance, type Appearance } from '@/components/appearance'
 import { ItalianText } from '@/components/ItalianText'
 import { Tappable } from '@/components/Tappable'
 import { sizes, type TextSize } from '@lapis/theme'
@@ -18,9 +18,9 @@ interface Props {
   height: number
 }
 
-const SLOT_INSET = 12
+const SLOT_INSET = 18
 
-export function slotWidth(look: Parameters<typeof widest>[0], { item }: Board, size: TextSize): number {
+export function slotWidth(look: Appearance, { item }: Board, size: TextSize): number {
   return Math.min(
     look.width,
     Math.max(sizes.target, Math.ceil(widest(look, item.options, size)) + SLOT_INSET),

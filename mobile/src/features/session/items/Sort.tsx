@@ -5,9 +5,10 @@ import { View, type ViewStyle } from 'react-native'
 import type { Board } from './board'
 import { DragTile } from './DragTile'
 import { columnWidth, TILE_GAP, TILE_INSET, tileWidth } from './layout'
-import { GROUP_TONES, SortGroup } from './SortGroup'
+import { SortGroup } from './SortGroup'
 
 const GROUPS = [0, 1] as const
+const CARD_TONES = ['brandCard', 'violetCard'] as const
 const SIDES = ['flex-start', 'flex-end'] as const
 /** The least that a card must be able to move sideways for its group to be plain to see. */
 const LEAST_TRAVEL = 40
@@ -22,7 +23,7 @@ function card(board: Board, option: number, seat: ViewStyle, minHeight: number):
       board={board}
       option={option}
       state={board.ended ? 'right' : held ? 'chosen' : undefined}
-      tone={group === null || held ? undefined : GROUP_TONES[group]}
+      tone={group === null || held ? undefined : CARD_TONES[group]}
       description={group === null ? undefined : board.item.groups?.[group]}
       seat={seat}
       style={{ minHeight }}
@@ -55,7 +56,7 @@ export function Sort({ board }: { board: Board }): ReactNode {
   const { item, order, placed, room } = board
   const lane = columnWidth(look, 2)
   const needed = tileWidth(look, item, item.options, 'answer')
-  const labelsFit = tileWidth(look, item, item.groups ?? [], 'label') - TILE_INSET + TILE_GAP <= lane
+  const labelsFit = tileWidth(look, item, item.groups ?? [], 'label', true) - TILE_INSET + TILE_GAP <= lane
   if (!labelsFit || needed > look.width - LEAST_TRAVEL) return <Stacked board={board} />
   const header = Math.max(sizes.target * look.zoom, sizes.target * look.textScale * look.systemScale)
   const row = Math.min(

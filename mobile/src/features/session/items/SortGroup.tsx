@@ -9,7 +9,7 @@ import { isLocked, partId, type Board } from './board'
 import { useDropTarget } from './dragging'
 import { Hand } from './Hand'
 
-export const GROUP_TONES = ['brand', 'violet'] as const
+const GROUP_TONES = ['brand', 'violet'] as const
 const GROUP_GROUNDS = ['sky-soft', 'violet-soft'] as const
 
 interface Props {
@@ -53,7 +53,11 @@ export function SortGroup({ board, group, style }: Props): ReactNode {
         style={{ minHeight: sizes.target * zoom }}
         onPress={choose}
       >
-        {picture && <Picture picture={picture} size={sizes.picture.small * zoom} />}
+        {picture && (
+          <View className="rounded-sm bg-white">
+            <Picture picture={picture} size={sizes.picture.small * zoom} />
+          </View>
+        )}
         <ItalianText size="label" heavy centered>
           {label}
         </ItalianText>

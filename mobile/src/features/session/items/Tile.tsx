@@ -25,7 +25,7 @@ export function Mark({ state }: { state: TileState }): ReactNode {
   return (
     <View
       testID={`mark-${state}`}
-      className="absolute -right-1.5 -top-1.5 rounded-pill p-1"
+      className="absolute -right-2 -top-2 rounded-pill p-1"
       style={{ backgroundColor: colors[fill] }}
     >
       <Icon name={icon} size="small" color={ink} />
@@ -44,8 +44,9 @@ interface Props extends Partial<TappableProps> {
   state: TileState | undefined
   tone?: Tone
   size?: TextSize
-  /** The size of a picture that stands above the text. Without it, a small one stands beside it. */
+  /** The size of a picture that stands above the text. Without it, the picture stands beside the text. */
   pictureAbove?: number
+  pictureBeside?: number
 }
 
 export function Tile({
@@ -55,6 +56,7 @@ export function Tile({
   tone,
   size,
   pictureAbove,
+  pictureBeside,
   style,
   children,
   ...props
@@ -83,7 +85,9 @@ export function Tile({
       {...props}
     >
       {children}
-      {picture && <Picture picture={picture} size={pictureAbove ?? sizes.picture.small * zoom} />}
+      {picture && (
+        <Picture picture={picture} size={pictureAbove ?? pictureBeside ?? sizes.picture.small * zoom} />
+      )}
       <ItalianText size={size} centered color={tones[shownTone].ink}>
         {text}
       </ItalianText>

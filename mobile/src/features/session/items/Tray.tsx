@@ -1,11 +1,12 @@
 import { useAppearance } from '@/components/appearance'
+import { sizes } from '@lapis/theme'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import type { Board } from './board'
 import { DragTile } from './DragTile'
-import { tileTextSize, tileWidth } from './layout'
+import { columnWidth, tileTextSize, tileWidth } from './layout'
 
-const SIDE = { roomy: 76, tight: 54 }
+const LARGEST_SIDE = { gapDrag: 96, syllable: 76 }
 
 /** The tiles for gaps and syllables. A placed tile leaves a grey copy, so the others never move. */
 export function Tray({ board }: { board: Board }): ReactNode {
@@ -13,7 +14,9 @@ export function Tray({ board }: { board: Board }): ReactNode {
   const { item, order, placed, tried } = board
   const size = tileTextSize(item)
   const width = tileWidth(look, item, item.options, size)
-  const side = (width * 2 < look.width ? SIDE.roomy : SIDE.tight) * look.zoom
+  const inOneRow = columnWidth(look, order.length)
+  const largest = LARGEST_SIDE[item.type === 'syllable' ? 'syllable' : 'gapDrag'] * look.zoom
+  const side = width <= inOneRow ? Math.min(largest, inOneRow) : sizes.button * look.zoom
   return (
     <View className="flex-row flex-wrap justify-center gap-2" style={{ zIndex: 1 }}>
       {order.map((option) => {

@@ -5,7 +5,7 @@ import { sizes, spacing, type TextSize } from '@lapis/theme'
 
 export const TILE_GAP = spacing[2]
 /** A tile's borders and padding. */
-export const TILE_INSET = 20
+export const TILE_INSET = 22
 
 export function widest(look: Appearance, texts: string[], size: TextSize): number {
   return Math.max(...texts.map((text) => textWidth(look, text, size)))
@@ -15,14 +15,22 @@ export function widest(look: Appearance, texts: string[], size: TextSize): numbe
 export function tileTextSize({ options }: Item): TextSize {
   const longest = Math.max(...options.map((text) => text.length))
   if (longest <= 2) return 'display'
-  return longest <= 5 ? 'title' : 'answer'
+  return longest <= 5 && options.length <= 4 ? 'title' : 'answer'
 }
 
 /** How wide a tile must be for any of these texts, with its small picture beside it. */
-export function tileWidth(look: Appearance, { pictures }: Item, texts: string[], size: TextSize): number {
+export function tileWidth(
+  look: Appearance,
+  { pictures }: Item,
+  texts: string[],
+  size: TextSize,
+  heavy = false,
+): number {
   const pictureWidth = (text: string): number =>
     pictures?.[text] ? pictureBox(pictures[text], sizes.picture.small * look.zoom).width + spacing[1] : 0
-  return Math.max(...texts.map((text) => textWidth(look, text, size) + pictureWidth(text))) + TILE_INSET
+  return (
+    Math.max(...texts.map((text) => textWidth(look, text, size, heavy) + pictureWidth(text))) + TILE_INSET
+  )
 }
 
 export function columnWidth(look: Appearance, columns: number): number {

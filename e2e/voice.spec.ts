@@ -1,0 +1,142 @@
+import { cardSpeech, clipName, promptSpeech } from '@lapis/curriculum'
+import { solutionOf } from '@lapis/rules'
+import { expect, test } from './app'
+import { items, strings, topics, wrongPlacement } from './content'
+
+const [pictured] = items.filter(({ topicId, type }) => topicId === 'g1-vowels' && type === 'choice')
+
+/** Notes each sound that really starts, and the most that ever play together. */
+function listenIn(speed) {
+  const { play } = HTMLMediaElement.prototype
+  const players = new Set()
+  Object.assign(window, {
+    heard: [],
+    mostAtOnce: 0,
+    sounding: () => [...players].filter(({ paused }) => !paused).length,
+  })
+  HTMLMediaElement.prototype.play = function () {
+    const name = this.src.match(/(\w+)\.mp3$/)[1]
+    players.add(this)
+    this.playbackRate = speed
+    const started = play.call(this)
+    window.mostAtOnce = Math.max(window.mostAtOnce, window.sounding())
+    started.then(
+      () => window.heard.push(name),
+      () => {},
+    )
+    return started
+  }
+}
+
+async function expectHeard(page, sounds) {
+  await expect.poll(() => page.evaluate(() => window.heard.slice())).toEqual(sounds)
+  await expect(page.getByRole('button', { name: 'Stop the voice' })).toHaveCount(0)
+  await page.evaluate(() => (window.heard.length = 0))
+}
+
+const clips = (...texts) => texts.map(clipName)
+const italianFor = async (app, testId) => {
+  const shown = await app.id(testId).allInnerTexts()
+  return shown.map(
+    (text) =>
+      strings.it[Object.keys(strings.en).find((key) => key.startsWith('lapis.') && strings.en[key] === text)],
+  )
+}
+
+test('with auto-read, Lapis reads a whole grade 1 session by himself', async ({ app, page }) => {
+  await page.addInitScript(listenIn, 8)
+  await app.openWith({ settings: { autoRead: true } }, '/grade/1')
+  await app.tap('stone-g1-vowels')
+  await expectHeard(page, clips(strings.it['lapis.topic']))
+  await app.tap('level-1')
+  for (let index = 0; index < 5; index++) {
+    const item = await app.item()
+    const choose = async (placed) => {
+      await app.tap(`option-${placed.indexOf(0)}`)
+      await expectHeard(page, clips(item.options[placed.indexOf(0)]))
+      await app.tap('check')
+    }
+    await expectHeard(
+      page,
+      clips(...(await italianFor(app, 'lead')), strings.it[item.instructionKey], promptSpeech(item)),
+    )
+    const wrong = wrongPlacement(item)
+    await choose(wrong)
+    const hintKey = item.wrongHints?.[item.options[wrong.indexOf(0)]] ?? item.hintKey
+    await expectHeard(page, clips(strings.it['lapis.retry'], strings.it[hintKey]))
+    await choose(solutionOf(item))
+    await expectHeard(page, ['right', ...clips(...(await italianFor(app, 'praise')), item.explanationIt)])
+    await app.tap('next')
+  }
+  await expectHeard(page, [
+    'finished',
+    ...clips(strings.it['lapis.result.corrected'], strings.it['lapis.result.again']),
+  ])
+})
+
+test('without auto-read, options and hints are spoken only once the speaker has been pressed', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(listenIn, 8)
+  await app.openWith(
+    { profiles: [{ session: [pictured, items[0]] }], settings: { sounds: false } },
+    '/session',
+  )
+  await app.tap('option-0', 'speaker')
+  await expectHeard(page, clips(strings.it[pictured.instructionKey], promptSpeech(pictured)))
+  await app.tap('option-1')
+  await expectHeard(page, clips(pictured.options[1]))
+  await app.tap('guide')
+  await expectHeard(page, clips(strings.it[pictured.hintKey]))
+  await app.answer(true)
+  await app.tap('speaker')
+  await expectHeard(page, clips(...(await italianFor(app, 'praise')), pictured.explanationIt))
+  await app.expectPoints(10)
+})
+
+test('quick taps never overlap two clips, any can be stopped, and leaving stops it', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(listenIn, 0.5)
+  await app.openWith({ profiles: [{ session: [pictured] }], settings: { autoRead: true } }, '/session')
+  await app.tap('option-0', 'option-1', 'guide', 'option-0', 'speaker', 'option-1', 'guide')
+  await expect(app.id('speaker')).toHaveAccessibleName('Stop the voice')
+  await app.tap('speaker')
+  expect(await page.evaluate(() => [window.mostAtOnce, window.sounding()])).toEqual([1, 0])
+  await app.openWith({}, '/topic/g1-vowels')
+  await app.tap('listen')
+  await expect
+    .poll(() => page.evaluate(() => window.heard))
+    .toEqual(clips(cardSpeech(topics.find(({ id }) => id === 'g1-vowels'))))
+  await expect(app.id('mood-explaining').locator('clipPath')).toBeAttached()
+  await app.tap('back')
+  await expect(app.id('stone-review')).toBeAttached()
+  expect(await page.evaluate(() => window.sounding())).toBe(0)
+})
+
+test('a clip that fails leaves the text and shows the muted icon, until one plays', async ({ app, page }) => {
+  await page.route('**/voice/*', (route) => route.fulfill({ body: 'not audio' }), { times: 1 })
+  await app.openWith({}, '/topic/g1-vowels')
+  await app.tap('listen')
+  await expect(app.id('listen')).toHaveAccessibleDescription('The audio did not play. Try again')
+  await expect(app.id('rule')).toBeVisible()
+  await app.tap('listen')
+  await expect(app.id('listen')).toHaveText('Stop the voice')
+})
+
+test('blocked autoplay shows the muted icon, and a tap on it plays', async ({ app, page }) => {
+  // Automation counts as a user's gesture, so the browser's refusal is played here.
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype
+    HTMLMediaElement.prototype.play = () =>
+      Promise.reject(new DOMException('No gesture yet', 'NotAllowedError'))
+    addEventListener('pointerdown', () => (HTMLMediaElement.prototype.play = play), { capture: true })
+  })
+  await app.openWith({ profiles: [{ session: [pictured] }], settings: { autoRead: true } }, '/session')
+  await expect(app.id('speaker')).toHaveAccessibleName('The audio did not play. Try again')
+  await expect(app.id('instruction')).toBeVisible()
+  await app.tap('speaker')
+  await expect(app.id('speaker')).toHaveAccessibleName('Stop the voice')
+})
