@@ -66,5 +66,7 @@ export function install() {
   const fresh = !existsSync(fromRoot(INSTALLED))
   if (!fresh && matchesLock()) return
   console.error('Installing packages…')
-  run(`npm ${fresh ? 'ci' : 'install'} --include=dev --loglevel=error`, { stdio: ['ignore', 2, 2] })
+  run(`npm ${fresh ? 'ci' : 'install'} --include=dev --global=false --loglevel=error`, {
+    stdio: ['ignore', 2, 2],
+  })
 }

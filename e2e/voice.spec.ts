@@ -63,7 +63,7 @@ test('with auto-read, Lapis reads a whole grade 1 session by himself', async ({ 
     const wrong = wrongPlacement(item)
     await choose(wrong)
     const hintKey = item.wrongHints?.[item.options[wrong.indexOf(0)]] ?? item.hintKey
-    await expectHeard(page, clips(strings.it['lapis.retry'], strings.it[hintKey]))
+    await expectHeard(page, clips(...(await italianFor(app, 'lead')), strings.it[hintKey]))
     await choose(solutionOf(item))
     await expectHeard(page, ['right', ...clips(...(await italianFor(app, 'praise')), item.explanationIt)])
     await app.tap('next')

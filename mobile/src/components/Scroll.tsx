@@ -30,6 +30,7 @@ export function Column({ className, children }: Pick<Props, 'className' | 'child
 
 export function Scroll({ children, className, cue, ref }: Props): ReactNode {
   const { t } = useTranslation()
+
   const view = useRef<ScrollView>(null)
   const extent = useRef({ offset: 0, visible: Infinity, content: 0 })
   const [moreBelow, setMoreBelow] = useState(false)
@@ -63,7 +64,7 @@ export function Scroll({ children, className, cue, ref }: Props): ReactNode {
         <Column className={`grow ${className ?? ''}`}>{children}</Column>
       </ScrollView>
       {moreBelow && (
-        <View className="absolute bottom-1 right-1">
+        <View className="absolute inset-x-1 bottom-1 items-end" pointerEvents="box-none">
           <IconButton
             testID="scroll-cue"
             icon="down"

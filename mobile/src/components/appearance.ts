@@ -40,5 +40,5 @@ export function textWidth(look: Appearance, text: string, size: TextSize, heavy 
 
 /** Whether text is so large for the screen that things which share a row should stack. */
 export function isCramped(look: Appearance): boolean {
-  return textWidth(look, 'CONSONANTE', 'label', true) > look.width / 2 - 16
+  return textWidth(look, 'CONSONANTE', 'label', true) > look.width / 2 - 8
 }

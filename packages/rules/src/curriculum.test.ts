@@ -90,7 +90,7 @@ test('every line and hint that Lapis can give has an Italian text', () => {
       return guideInSession(after(item, ...moves, CHECK), item, false)
     }),
   )
-  const sessions = ['topic', 'review', 'final', 'game'].flatMap((kind) =>
+  const sessions = ['topic', 'review', 'final'].flatMap((kind) =>
     SEEDS.flatMap((seed) =>
       ['second', 'shown'].map((rest) => {
         const length = kind === 'topic' ? 5 : 15
@@ -114,7 +114,9 @@ test('every line and hint that Lapis can give has an Italian text', () => {
       .flatMap(({ praise, suggestion }) => [praise, `lapis.result.${suggestion}`]),
   ])
   expect([...lines].filter((key) => !italian[key])).toEqual([])
-  const guideLines = Object.keys(italian).filter((key) => /^lapis\.(praise|result|move\.[1-4])/.test(key))
+  const guideLines = Object.keys(italian).filter((key) =>
+    /^lapis\.(praise|shown|result\.(?!game)|move\.[1-4])/.test(key),
+  )
   expect([...lines]).toEqual(expect.arrayContaining(guideLines))
   expect(answered.filter(({ hintKey }) => hintKey && !strings[hintKey])).toEqual([])
 })

@@ -7,7 +7,7 @@ import { assessmentPlan, startSession } from '@/features/session/launch'
 import { ResultFrame } from '@/features/session/ResultFrame'
 import { planTitle } from '@/features/session/titles'
 import { useLearner } from '@/stores/saved'
-import { breakdownOf, pointsFor, weakestOf, type Session } from '@lapis/rules'
+import { breakdownOf, guideAtResult, pointsFor, weakestOf, type Session } from '@lapis/rules'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -19,6 +19,7 @@ export function AssessmentResult({ session }: { session: Session }): ReactNode {
   const run = useTask()
   const progress = useLearner('progress')
   const { grade, correctFirstTry, itemIds } = session
+  const { mood, praise } = guideAtResult(session)
   const breakdown = breakdownOf(session, TOPICS)
   const weakest = weakestOf(breakdown)
   const titleOf = (topicId: string): string => t(findTopic(topicId)!.titleKey)
@@ -32,8 +33,8 @@ export function AssessmentResult({ session }: { session: Session }): ReactNode {
   return (
     <ResultFrame
       title={planTitle(t, session)}
-      mood="celebrating"
-      lines={['lapis.result.assessment']}
+      mood={mood}
+      lines={[praise]}
       points={pointsFor(session.outcomes)}
       score={
         <AppText centered>{t('result.firstTries', { done: correctFirstTry, total: itemIds.length })}</AppText>

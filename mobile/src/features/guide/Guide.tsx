@@ -23,7 +23,7 @@ const TAIL = spacing[3]
 export function Guide({ mood, tone = 'plain', size = 'small', height, tap, children }: Props): ReactNode {
   const look = useAppearance()
   const stacked = isCramped(look)
-  const side = Math.min(sizes.guide[size] * look.zoom, look.width * 0.4)
+  const side = Math.min(sizes.guide[stacked ? 'small' : size] * look.zoom, look.width * 0.4)
   const seat = stacked ? side : (height ?? side)
   const surface = {
     backgroundColor: tones[tone].face,

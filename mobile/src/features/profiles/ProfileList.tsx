@@ -1,3 +1,4 @@
+import { isCramped, useAppearance } from '@/components/appearance'
 import { AppText } from '@/components/AppText'
 import { Button, IconButton } from '@/components/Button'
 import { Card } from '@/components/Card'
@@ -16,6 +17,7 @@ import { Avatar } from './Avatar'
 
 export function ProfileList({ onEdit }: { onEdit: (profile?: Profile) => void }): ReactNode {
   const { t } = useTranslation()
+  const look = useAppearance()
   const profiles = useSaved(({ saved }) => saved.profiles)
   const activeId = useProfileId()
   // The long-press menu and the confirmation are one dialog, as iOS can't swap one modal for another at once.
@@ -41,7 +43,7 @@ export function ProfileList({ onEdit }: { onEdit: (profile?: Profile) => void })
               chosen={active}
               tone={active ? 'chosen' : 'plain'}
               className="flex-row gap-2 px-2 py-1"
-              style={{ flexGrow: 1, minWidth: '55%', maxWidth: '100%' }}
+              style={{ flex: 1, minWidth: isCramped(look) ? '100%' : '55%' }}
               onPress={() => changeSettings({ activeProfileId: id })}
               onLongPress={() => setAsked({ profile, deleting: false })}
             >

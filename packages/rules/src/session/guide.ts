@@ -13,15 +13,21 @@ export type GuideState =
   | { phase: 'hinting'; mood: Mood; lead?: string; hintKey: string }
   | { phase: 'right' | 'shown'; mood: Mood; lead: string }
 
-const PRAISE_LINES = { first: 6, second: 4 }
+const WORDINGS = { 'lapis.praise.first': 6, 'lapis.praise.second': 4, 'lapis.retry': 3, 'lapis.shown': 3 }
 
-function afterMiss(item: Item, missed: Placement): GuideState {
+/** One of a line's wordings, never the same on two items running. */
+function varied(line: keyof typeof WORDINGS, { seed, index }: Session): string {
+  return `${line}.${((seed + index) % WORDINGS[line]) + 1}`
+}
+
+function afterMiss(session: Session, item: Item, missed: Placement): GuideState {
   const { wrong, right, missing } = judge(item, missed)
   const forThisMistake = wrong.map((option) => item.wrongHints?.[item.options[option]!]).find(Boolean)
   const lead = (): string => {
     if (item.type === 'sort') return `lapis.move.${wrong.length}`
-    if (right === 0) return 'lapis.retry'
-    if (item.type !== 'tapWord') return 'lapis.partlyRight'
+    if (right === 0) return varied('lapis.retry', session)
+    // The hint is then about the wrong word, not about the one still to find.
+    if (item.type !== 'tapWord' || (wrong.length > 0 && missing > 0)) return 'lapis.partlyRight'
     if (missing === 0) return 'lapis.tooMany'
     return missing === 1 ? 'lapis.findOne' : 'lapis.findMore'
   }
@@ -30,13 +36,10 @@ function afterMiss(item: Item, missed: Placement): GuideState {
 
 export function guideInSession(session: Session, item: Item, justResumed: boolean): GuideState {
   const outcome = currentOutcome(session)
-  if (outcome === 'shown') return { phase: 'shown', mood: 'explaining', lead: 'lapis.shown' }
-  if (outcome) {
-    const line = ((session.seed + session.index) % PRAISE_LINES[outcome]) + 1
-    return { phase: 'right', mood: 'happy', lead: `lapis.praise.${outcome}.${line}` }
-  }
+  if (outcome === 'shown') return { phase: 'shown', mood: 'explaining', lead: varied('lapis.shown', session) }
+  if (outcome) return { phase: 'right', mood: 'happy', lead: varied(`lapis.praise.${outcome}`, session) }
   if (session.hintAsked) return { phase: 'hinting', mood: 'thinking', hintKey: item.hintKey }
-  if (session.missed) return afterMiss(item, session.missed)
+  if (session.missed) return afterMiss(session, item, session.missed)
   if (justResumed) return { phase: 'asking', mood: 'greeting', lead: 'lapis.resumed' }
   const last = session.index === session.itemIds.length - 1
   return { phase: 'asking', mood: 'calm', ...(last && { lead: 'lapis.last' }) }
@@ -52,8 +55,7 @@ export interface ResultAdvice {
 
 export function guideAtResult(session: Session): ResultAdvice {
   if (session.kind !== 'topic') {
-    const praise = session.kind === 'game' ? 'lapis.result.game' : 'lapis.result.assessment'
-    return { mood: 'celebrating', praise, suggestion: 'next', repeatRule: false }
+    return { mood: 'celebrating', praise: 'lapis.result.assessment', suggestion: 'next', repeatRule: false }
   }
   const stars = starsFor(session.correctFirstTry)
   const corrected = stars < 2 && session.outcomes.includes('second')
