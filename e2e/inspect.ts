@@ -5,10 +5,20 @@ export function clippedTexts() {
   const clipped = []
   const walker = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT)
   while (walker.nextNode()) {
-    const range = document.createRange()
-    range.selectNodeContents(walker.currentNode)
-    const words = range.getBoundingClientRect()
-    if (words.width === 0) continue
+    // Word by word, since the space at the end of a line may hang outside.
+    const boxes = [...walker.currentNode.textContent.matchAll(/\S+/g)].map(({ 0: word, index }) => {
+      const range = document.createRange()
+      range.setStart(walker.currentNode, index)
+      range.setEnd(walker.currentNode, index + word.length)
+      return range.getBoundingClientRect()
+    })
+    const words = {
+      left: Math.min(...boxes.map(({ left }) => left)),
+      right: Math.max(...boxes.map(({ right }) => right)),
+    }
+    // A worksheet's text is there for screen readers only, under its picture.
+    if (words.right <= words.left || getComputedStyle(walker.currentNode.parentElement).opacity === '0')
+      continue
     // A glyph's box can be taller than its line, so up and down it is the lines that are measured.
     const { top, bottom } = walker.currentNode.parentElement.getBoundingClientRect()
     let scrolls = false

@@ -49,7 +49,7 @@ items:
     options: [NA, CA, PAN]
     answer: [CA, PAN, NA]
     hint: look
-    explanation: "CAPANNA HA TRE SILLABE: CA-PAN-NA."
+    explanation: 'CAPANNA HA TRE SILLABE: CA-PAN-NA.'
   - id: 106
     type: sort
     instruction: sort-words

@@ -2,7 +2,7 @@ import { colors, fonts } from '@lapis/theme'
 import { copyFileSync, mkdirSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 
-const FONT_FILES = {
+export const FONT_FILES = {
   [fonts.standard.regular]: 'node_modules/@expo-google-fonts/nunito/700Bold/Nunito_700Bold.ttf',
   [fonts.standard.heavy]: 'node_modules/@expo-google-fonts/nunito/900Black/Nunito_900Black.ttf',
   [fonts.dyslexic.regular]: 'mobile/assets/fonts/OpenDyslexic-Regular.otf',

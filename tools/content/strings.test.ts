@@ -6,7 +6,19 @@ const PLURAL = /_(zero|one|two|few|many|other)$/
 const placeholders = (text) => (text.match(/{{.*?}}/g) ?? []).sort()
 
 test('there are eleven interface languages', () => {
-  expect(Object.keys(strings).sort()).toEqual(['ar', 'de', 'en', 'es', 'fr', 'it', 'pt', 'ro', 'sq', 'uk', 'zh'])
+  expect(Object.keys(strings).sort()).toEqual([
+    'ar',
+    'de',
+    'en',
+    'es',
+    'fr',
+    'it',
+    'pt',
+    'ro',
+    'sq',
+    'uk',
+    'zh',
+  ])
 })
 
 describe.each(Object.entries(strings))('%s', (language, texts) => {
@@ -14,12 +26,17 @@ describe.each(Object.entries(strings))('%s', (language, texts) => {
 
   test('has every key, with its own plural forms, and no other', () => {
     const forms = new Intl.PluralRules(language).resolvedOptions().pluralCategories
-    const expected = Object.keys(strings.it).flatMap((key) => (PLURAL.test(key) ? forms.map((form) => key.replace(PLURAL, `_${form}`)) : key))
+    const expected = Object.keys(strings.it).flatMap((key) =>
+      PLURAL.test(key) ? forms.map((form) => key.replace(PLURAL, `_${form}`)) : key,
+    )
     expect(Object.keys(texts).sort()).toEqual([...new Set(expected)].sort())
   })
 
   test('keeps every placeholder', () => {
-    const changed = entries.filter(([key, text]) => `${placeholders(text)}` !== `${placeholders(strings.it[key.replace(PLURAL, '_other')])}`)
+    const changed = entries.filter(
+      ([key, text]) =>
+        `${placeholders(text)}` !== `${placeholders(strings.it[key.replace(PLURAL, '_other')])}`,
+    )
     expect(changed).toEqual([])
   })
 
@@ -28,7 +45,12 @@ describe.each(Object.entries(strings))('%s', (language, texts) => {
   })
 
   test('keeps instructions to 12 words', () => {
-    const words = (text) => [...new Intl.Segmenter(language, { granularity: 'word' }).segment(text)].filter((part) => part.isWordLike)
-    expect(entries.filter(([key, text]) => key.includes('instruction.') && words(text).length > 12)).toEqual([])
+    const words = (text) =>
+      [...new Intl.Segmenter(language, { granularity: 'word' }).segment(text)].filter(
+        (part) => part.isWordLike,
+      )
+    expect(entries.filter(([key, text]) => key.includes('instruction.') && words(text).length > 12)).toEqual(
+      [],
+    )
   })
 })

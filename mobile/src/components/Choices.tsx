@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { AppText } from './AppText'
 import { Tappable } from './Tappable'
 
-export interface Choice<T> {
+interface Choice<T> {
   value: T
   text: string
   /** Its name for screen readers, where the text alone would not do. */

@@ -34,9 +34,11 @@ export function Scroll({ children, className, cue, ref }: Props): ReactNode {
   const view = useRef<ScrollView>(null)
   const extent = useRef({ offset: 0, visible: Infinity, content: 0 })
   const [moreBelow, setMoreBelow] = useState(false)
+  const [scrolls, setScrolls] = useState(false)
   const measure = (change: Partial<typeof extent.current>): void => {
     const { offset, visible, content } = Object.assign(extent.current, change)
     setMoreBelow(content - offset - visible > SLACK)
+    setScrolls(content > visible)
   }
   useImperativeHandle(ref, () => ({
     scrollTo: (y) => {
@@ -51,6 +53,8 @@ export function Scroll({ children, className, cue, ref }: Props): ReactNode {
     <View className="flex-1">
       <ScrollView
         ref={view}
+        // A page of text with no control in it must still scroll by keyboard.
+        tabIndex={scrolls ? 0 : undefined}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
         scrollEventThrottle={100}

@@ -38,6 +38,28 @@ export function textWidth(look: Appearance, text: string, size: TextSize, heavy 
   return Math.ceil(ems * fontSizeOf(look, size))
 }
 
+/** How many lines a text takes when it wraps at this width. */
+export function lineCount(
+  look: Appearance,
+  text: string,
+  size: TextSize,
+  heavy: boolean,
+  width: number,
+): number {
+  const space = textWidth(look, ' ', size, heavy)
+  let lines = 0
+  let left = 0
+  for (const word of text.split(' ')) {
+    const needed = textWidth(look, word, size, heavy)
+    if (needed > left) {
+      lines += Math.ceil(needed / width)
+      left = Math.ceil(needed / width) * width
+    }
+    left -= needed + space
+  }
+  return lines
+}
+
 /** Whether text is so large for the screen that things which share a row should stack. */
 export function isCramped(look: Appearance): boolean {
   return textWidth(look, 'CONSONANTE', 'label', true) > look.width / 2 - 8

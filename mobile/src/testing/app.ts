@@ -11,7 +11,7 @@ import path from 'node:path'
 export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms))
 
 /** Starts the real routes on what is in storage, with nothing left in memory. */
-export async function launch() {
+async function launch() {
   useSaved.setState({ saved: NOTHING_SAVED })
   usePausedHere.setState({ sessionId: null })
   renderRouter(path.join(__dirname, '../../app'))

@@ -28,7 +28,10 @@ export function loadCurriculum(only = ''): Curriculum {
     .map((id) => readTopic(id, read('topics', `${id}.yaml`)))
     .sort((a, b) => a.topic.grade - b.topic.grade || a.topic.order - b.topic.order)
   const demos = readDemos(read('demos.yaml'))
-  const instructions = prefixKeys('instruction', readYaml('instructions', read('instructions.yaml'), namedTexts))
+  const instructions = prefixKeys(
+    'instruction',
+    readYaml('instructions', read('instructions.yaml'), namedTexts),
+  )
   return {
     topics: contents.map(({ topic }) => topic),
     items: contents.flatMap(({ items }) => items),

@@ -19,7 +19,7 @@ const texts = v.array(text, 'must be a list, such as [il, la]')
 
 export const namedTexts = v.record(text, text, 'must be lines of "name: text"')
 
-export const itemEntry = v.strictObject({
+const itemEntry = v.strictObject({
   id: v.pipe(v.string(), v.regex(/^\d{3,}$/, 'must be a number of three or more digits')),
   type: v.picklist(ITEM_TYPES, `must be one of ${ITEM_TYPES.join(', ')}`),
   instruction: text,

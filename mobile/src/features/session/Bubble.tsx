@@ -1,4 +1,4 @@
-import { fontSizeOf, isCramped, textWidth, useAppearance } from '@/components/appearance'
+import { fontSizeOf, isCramped, lineCount, useAppearance } from '@/components/appearance'
 import { AppText } from '@/components/AppText'
 import { ItalianText } from '@/components/ItalianText'
 import { Guide } from '@/features/guide/Guide'
@@ -14,17 +14,14 @@ interface Props {
   onAskHint: () => void
 }
 
-/** Words don't fill a line to its end. */
-const RAGGED = 0.8
-
 export function Bubble({ script, height, onAskHint }: Props): ReactNode {
   const { t } = useTranslation()
   const look = useAppearance()
   const textOf = (line: Line): string => ('key' in line ? t(line.key) : line.italian)
-  const lineWidth = (look.width - sizes.guide.small * look.zoom - spacing[6]) * RAGGED
+  const lineWidth = look.width - sizes.guide.small * look.zoom - spacing[6]
   const fit = (lines: Line[], size: 'body' | 'label'): boolean => {
     const rows = lines.reduce(
-      (sum, line) => sum + Math.ceil(textWidth(look, textOf(line), size, line.heavy) / lineWidth),
+      (sum, line) => sum + lineCount(look, textOf(line), size, !!line.heavy, lineWidth),
       0,
     )
     return rows * fontSizeOf(look, size) * LINE_HEIGHT <= height - spacing[3]

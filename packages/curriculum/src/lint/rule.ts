@@ -2,7 +2,7 @@ import type { Grade, Item, Topic } from '../types'
 import type { Lexicon } from './lexicon'
 
 /** What an item's rules may know besides the item. */
-export interface ItemContext {
+interface ItemContext {
   grade: Grade
   /** Key → Italian text of every title, instruction and hint. */
   strings: Record<string, string>

@@ -25,7 +25,7 @@ export function countGaps(text: string): number {
 }
 
 /** Puts the fillers in the gaps, in order. */
-export function fillGaps(text: string, fillers: string[]): string {
+function fillGaps(text: string, fillers: string[]): string {
   const [start = '', ...rest] = text.split(GAP)
   return rest.reduce((filled, after, index) => filled + (fillers[index] ?? GAP) + after, start)
 }

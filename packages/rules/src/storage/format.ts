@@ -3,7 +3,7 @@ import * as records from '../records'
 import { playerLevelFor } from '../session/scoring'
 import { newLearner, NOTHING_SAVED, type Learner, type Saved } from '../saved/state'
 
-export const FORMAT_VERSION = 1
+const FORMAT_VERSION = 1
 export const JOURNAL_KEY = 'journal'
 
 const DEVICE_COLLECTIONS = ['profiles', 'settings', 'damage'] as const

@@ -7,7 +7,7 @@ let lastId = 0
 const newId = () => `id-${++lastId}`
 const BY_ID = new Map(ITEMS.map((item) => [item.id, item]))
 
-export const itemOf = (session) => BY_ID.get(session.itemIds[session.index])
+const itemOf = (session) => BY_ID.get(session.itemIds[session.index])
 export const times = (count, value) => Array(count).fill(value)
 export const fieldsOf = (name, startGrade = 2) => ({ name, avatarColor: 3, startGrade })
 

@@ -53,7 +53,7 @@ export const attempt = (item, answer, gesture = byTaps) => [
   CHECK,
 ]
 
-export const TRIES = {
+const TRIES = {
   first: [rightAnswer],
   second: [wrongAnswer, rightAnswer],
   shown: [wrongAnswer, wrongAnswer],

@@ -20,7 +20,9 @@ interface Dragging {
   liftedSlot: number | null
 }
 
-export function newDragging(): StoreApi<Dragging> {
+export type DraggingStore = StoreApi<Dragging>
+
+export function newDragging(): DraggingStore {
   return createStore<Dragging>(() => ({ targets: new Map(), hovered: null, liftedSlot: null }))
 }
 

@@ -1,0 +1,107 @@
+import { Animated, type View } from 'react-native'
+import { Gesture, type PanGesture } from 'react-native-gesture-handler'
+import { placeAt, type Box, type DraggingStore, type Point } from './dragging'
+
+export interface DragHandlers {
+  /** The slot that the tile is dragged out of. */
+  fromSlot?: number
+  onTap: () => void
+  onLift: () => void
+  /** The place is null when the drop missed. */
+  onDrop: (place: number | null) => void
+}
+
+interface Finger {
+  absoluteX: number
+  absoluteY: number
+}
+
+const START_DISTANCE = 4
+/** A finger that slid less than this was tapping. */
+const WOBBLE = 16
+/** A browser sends a click after a drag ends. It comes within this time. */
+const CLICK_MS = 50
+const NOWHERE: Point = { x: 0, y: 0 }
+
+/** One tile's drags. It moves the tile directly, so nothing is rendered again while the finger travels. */
+export class Drag {
+  readonly offset = new Animated.ValueXY()
+  private readonly boxes = new Map<number, Box>()
+  private handlers: DragHandlers | null = null
+  private seat: View | null = null
+  /** Where the finger came down, as the gesture reports it and as views are measured. */
+  private start = NOWHERE
+  private startInWindow = NOWHERE
+  private busyUntil = 0
+
+  constructor(
+    private readonly dragging: DraggingStore,
+    private readonly setLifted: (lifted: boolean) => void,
+  ) {}
+
+  readonly sitOn = (seat: View | null): void => void (this.seat = seat)
+
+  readonly press = (): void => {
+    if (Date.now() > this.busyUntil) this.handlers?.onTap()
+  }
+
+  reportTo(handlers: DragHandlers): void {
+    this.handlers = handlers
+  }
+
+  pan(enabled: boolean, sidewaysOnly: boolean): PanGesture {
+    const pan = Gesture.Pan()
+      .runOnJS(true)
+      .enabled(enabled)
+      .maxPointers(1)
+      .onBegin((finger) => this.begin(finger))
+      .onStart(() => this.lift())
+      .onUpdate((finger) => this.follow(this.travel(finger)))
+      .onEnd((finger, released) => this.end(released ? this.travel(finger) : null))
+    return sidewaysOnly
+      ? pan.activeOffsetX([-START_DISTANCE, START_DISTANCE])
+      : pan.minDistance(START_DISTANCE)
+  }
+
+  private begin({ x, y, absoluteX, absoluteY }: Finger & Point): void {
+    this.start = { x: absoluteX, y: absoluteY }
+    this.seat?.measureInWindow((left, top) => (this.startInWindow = { x: left + x, y: top + y }))
+    this.dragging.getState().targets.forEach((view, place) => {
+      view.measureInWindow((left, top, width, height) =>
+        this.boxes.set(place, { x: left, y: top, width, height }),
+      )
+    })
+  }
+
+  /** From absolute positions, because a pan's own translation starts late. */
+  private travel({ absoluteX, absoluteY }: Finger): Point {
+    return { x: absoluteX - this.start.x, y: absoluteY - this.start.y }
+  }
+
+  private placeAfter({ x, y }: Point): number | null {
+    return placeAt({ x: this.startInWindow.x + x, y: this.startInWindow.y + y }, this.boxes)
+  }
+
+  private lift(): void {
+    this.busyUntil = Infinity
+    this.setLifted(true)
+    this.dragging.setState({ liftedSlot: this.handlers?.fromSlot ?? null })
+    this.handlers?.onLift()
+  }
+
+  private follow(travel: Point): void {
+    this.offset.setValue(travel)
+    this.dragging.setState({ hovered: this.placeAfter(travel) })
+  }
+
+  /** The travel is null when the system took the gesture away. */
+  private end(travel: Point | null): void {
+    this.busyUntil = Date.now() + CLICK_MS
+    this.offset.setValue(NOWHERE)
+    this.setLifted(false)
+    this.dragging.setState({ hovered: null, liftedSlot: null })
+    if (!travel) return
+    if (Math.hypot(travel.x, travel.y) < WOBBLE) this.handlers?.onTap()
+    else this.handlers?.onDrop(this.placeAfter(travel))
+  }
+}
