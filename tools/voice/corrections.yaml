@@ -137,6 +137,7 @@ spengono: spèngono
 spero: spèro
 spiega: spièga
 spiegano: spiègano
+spiego: spiègo
 succede: succède
 succedere: succèdere
 successa: succèssa

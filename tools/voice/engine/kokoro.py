@@ -19,9 +19,11 @@ LONG_SOUND = "(?<=ˈ)[aeiouɛɔ](?=[^aeiouɛɔSʃʦʣ][aeiou])|[Sʃ]|ll|mm|nn|ff
 WORD_PHONEMES = 14
 # Frames that the vocoder is given before the first phoneme, and from the start of the last one.
 MARGIN_BEFORE, MARGIN_AFTER = 8, 26
+# Every length of sentence compiles its own kernels, and keeping them all takes gigabytes.
+ONE_CORE = {"INFERENCE_NUM_THREADS": 1, "ENABLE_CPU_PINNING": False, "CPU_RUNTIME_CACHE_CAPACITY": 300}
 
 timing, prosody, decoder, vocoder = (
-    ov.Core().compile_model(CACHE / f"{stage}.xml", "CPU", {"INFERENCE_NUM_THREADS": 1, "ENABLE_CPU_PINNING": False})
+    ov.Core().compile_model(CACHE / f"{stage}.xml", "CPU", ONE_CORE)
     for stage in ["timing", "prosody", "decoder", "vocoder"]
 )
 

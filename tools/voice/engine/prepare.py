@@ -36,18 +36,42 @@ def fetch_voices() -> None:
 
 
 def replace_squared_sines(model: ov.Model) -> None:
-    """OpenVINO's sine is not vectorised. A polynomial gives sin² to four decimal places."""
-    turns = np.linspace(0, 0.5, 200)
-    first, *rest = np.polyfit(turns**2, np.sin(np.pi * turns) ** 2, 4).astype(np.float32)
+    """OpenVINO's sine is not vectorised. This chain is within 0.003 of sin², and fuses into one pass."""
+    offsets = np.linspace(0, 0.5, 200)
+    a, b, c = np.polyfit(offsets**2, np.cos(np.pi * offsets), 2)
+    chain = [
+        (op.multiply, 1 / np.pi),
+        (op.floor_mod, 1),
+        (op.add, -0.5),
+        (op.power, 2),
+        (op.add, b / (2 * a)),
+        (op.power, 2),
+        (op.multiply, a),
+        (op.add, c - b * b / (4 * a)),
+        (op.power, 2),
+    ]
     for node in model.get_ordered_ops():
         if node.get_type_name() == "Power" and (sine := node.input_value(0).get_node()).get_type_name() == "Sin":
-            turn = op.multiply(sine.input_value(0), np.float32(1 / np.pi))
-            offset = op.subtract(turn, op.round(turn, "half_to_even"))
-            square = op.multiply(offset, offset)
-            value = op.constant(first)
-            for coefficient in rest:
-                value = op.add(op.multiply(square, value), coefficient)
-            node.output(0).replace(value.output(0))
+            value = sine.input_value(0)
+            for operation, operand in chain:
+                value = operation(value, np.float32(operand)).output(0)
+            node.output(0).replace(value)
+    model.validate_nodes_and_infer_types()
+
+
+def replace_upsamplers(model: ov.Model) -> None:
+    """A transposed convolution equals a plain one for each output phase, interleaved, which runs faster."""
+    for node in model.get_ordered_ops():
+        if node.get_type_name() != "ConvolutionBackpropData" or node.get_input_partial_shape(1)[1].get_length() == 1:
+            continue
+        weights = ov.Core().compile_model(ov.Model([node.input_value(1)], []), "CPU")()[0]
+        inputs, outputs, size = weights.shape
+        stride = size // 2
+        taps = weights.reshape(inputs, outputs, 2, stride)[:, :, ::-1].transpose(3, 1, 0, 2)
+        phases = op.convolution(node.input_value(0), taps.reshape(-1, inputs, 2).copy(), [1], [1], [1], [1])
+        samples = op.reshape(op.transpose(phases, [0, 2, 1]), [1, -1, outputs], special_zero=False)
+        trimmed = op.slice(samples, [stride // 2], [-stride // 2], [1], [1])
+        node.output(0).replace(op.transpose(trimmed, [0, 2, 1]).output(0))
     model.validate_nodes_and_infer_types()
 
 
@@ -111,6 +135,7 @@ if __name__ == "__main__":
     shutil.copyfile(hf_hub_download(KOKORO, "tokenizer.json"), CACHE / "tokenizer.json")
     kokoro = ov.Core().read_model(hf_hub_download(KOKORO, "onnx/model.onnx"))
     replace_squared_sines(kokoro)
+    replace_upsamplers(kokoro)
     save_stages(quantise_vocoder(kokoro))
     TransformersConverter("openai/whisper-small", copy_files=["tokenizer.json"]).convert(
         str(CACHE / "whisper"), quantization="int8", force=True

@@ -12,7 +12,7 @@ from cache import CACHE, SETTINGS
 from kokoro import RATE, pause, say
 from scipy import signal
 
-VOCODER_WHISTLES_HZ = [4800, 9600]
+VOCODER_WHISTLE_HZ = 4800
 PEAK = 0.89
 SENTENCES = CACHE / "sentences"
 # Each file is written here and then moved, so that stopping never leaves half of one.
@@ -46,10 +46,7 @@ def synthesise(sentences: list[str], take: int) -> np.ndarray:
     for sentence in sentences:
         parts += [cached_sentence(sentence, take)] if len(sentence) > 1 else []
         parts.append(pause(sentence[-1]))
-    sound = np.concatenate(parts[:-1])
-    for whistle in VOCODER_WHISTLES_HZ:
-        sound = signal.lfilter(*signal.iirnotch(whistle, 40, RATE), sound)
-    return sound
+    return signal.lfilter(*signal.iirnotch(VOCODER_WHISTLE_HZ, 40, RATE), np.concatenate(parts[:-1]))
 
 
 def read_recording(file: str) -> np.ndarray:
@@ -66,6 +63,12 @@ SENTENCES.mkdir(exist_ok=True)
 for line in sys.stdin:
     job = json.loads(line)
     clip = read_recording(job["recording"]) if "recording" in job else synthesise(job["sentences"], job["take"])
-    soundfile.write(DRAFT, level(clip), RATE, compression_level=SETTINGS["mp3Compression"], bitrate_mode="VARIABLE")
+    soundfile.write(
+        DRAFT,
+        signal.resample_poly(level(clip), SETTINGS["mp3Rate"], RATE),
+        SETTINGS["mp3Rate"],
+        compression_level=SETTINGS["mp3Compression"],
+        bitrate_mode="VARIABLE",
+    )
     DRAFT.replace(job["file"])
     print(json.dumps(job["file"]), flush=True)
