@@ -2,8 +2,9 @@ import { inLanguage } from '@/services/access'
 import { fontFamily } from '@/services/fonts'
 import { colors, fonts, LINE_HEIGHT, textSizes, type ColorName, type TextSize } from '@lapis/theme'
 import { memo, type ReactNode } from 'react'
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native'
+import type { TextProps, TextStyle } from 'react-native'
 import { useAppearance, type Appearance } from './appearance'
+import { Text } from './primitives'
 
 export interface AppTextProps extends Omit<TextProps, 'style'> {
   size?: TextSize
@@ -13,16 +14,6 @@ export interface AppTextProps extends Omit<TextProps, 'style'> {
   /** The text's language, where it is not the interface's. */
   language?: string
 }
-
-const INKS = StyleSheet.create(
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-)
-const STYLES = StyleSheet.create({
-  wrapping: { flexShrink: 1, maxWidth: '100%' },
-  centered: { textAlign: 'center' },
-  ltr: { writingDirection: 'ltr' },
-  rtl: { writingDirection: 'rtl' },
-})
 
 export function typeStyle({ font, textScale }: Appearance, size: TextSize, heavy = false): TextStyle {
   const fontSize = textSizes[size] * textScale
@@ -54,13 +45,14 @@ export const AppText = memo(function AppText({
     <Text
       {...inLanguage(language ?? look.language, direction)}
       {...props}
-      style={[
-        STYLES.wrapping,
-        STYLES[direction],
-        centered && STYLES.centered,
-        INKS[color],
-        typeStyle(look, size, heavy),
-      ]}
+      style={{
+        ...typeStyle(look, size, heavy),
+        color: colors[color],
+        flexShrink: 1,
+        maxWidth: '100%',
+        writingDirection: direction,
+        textAlign: centered ? 'center' : undefined,
+      }}
     >
       {direction === 'rtl' && typeof children === 'string' ? isolateQuotes(children) : children}
     </Text>

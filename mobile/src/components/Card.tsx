@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
-import { View, type ViewProps } from 'react-native'
+import type { ViewProps } from 'react-native'
 import { Heading } from './AppText'
+import { View } from './primitives'
 
 export function Card({ title, children, ...props }: ViewProps & { title?: string }): ReactNode {
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { AppText } from './AppText'
+import { View } from './primitives'
 import { Tappable } from './Tappable'
 
 interface Choice<T> {

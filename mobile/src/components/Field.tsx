@@ -1,10 +1,11 @@
 import { announce } from '@/services/access'
 import { colors, sizes } from '@lapis/theme'
 import { useEffect, type ReactNode } from 'react'
-import { TextInput, View, type TextInputProps } from 'react-native'
+import { TextInput, type TextInputProps } from 'react-native'
 import { useAppearance } from './appearance'
 import { AppText, typeStyle } from './AppText'
 import { Icon } from './Icon'
+import { View } from './primitives'
 
 export function Problem({ children, testID }: { children: string; testID?: string }): ReactNode {
   useEffect(() => announce(children), [children])

@@ -1,8 +1,8 @@
 import { type sizes } from '@lapis/theme'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Icon } from './Icon'
+import { View } from './primitives'
 
 interface StarsProps {
   count: number

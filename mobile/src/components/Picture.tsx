@@ -1,8 +1,8 @@
 import { pictureSvg } from '@/content/packs'
 import { parsePicture } from '@lapis/curriculum'
 import { memo, type ReactNode } from 'react'
-import { View } from 'react-native'
 import { Drawing } from './Drawing'
+import { View } from './primitives'
 
 /** Several of a thing stand in one row up to three, and in two rows beyond. */
 export function pictureBox(picture: string, size: number): { each: number; width: number } {

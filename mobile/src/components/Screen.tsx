@@ -1,9 +1,10 @@
 import type { ReactNode, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Heading } from './AppText'
 import { IconButton } from './Button'
+import { View } from './primitives'
 import { Column, Scroll, type ScrollHandle } from './Scroll'
 
 interface Props {

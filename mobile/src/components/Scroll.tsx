@@ -1,9 +1,10 @@
 import { useSettings } from '@/stores/settings'
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import { useAppearance } from './appearance'
 import { IconButton } from './Button'
+import { View } from './primitives'
 
 export interface ScrollHandle {
   scrollTo(y: number): void

@@ -1,7 +1,8 @@
 import { chosenState, inLanguage } from '@/services/access'
 import { borders, radii, sizes, tones, type Tone } from '@lapis/theme'
 import { useId, type ReactNode } from 'react'
-import { Pressable, StyleSheet, View, type PressableProps, type ViewStyle } from 'react-native'
+import type { PressableProps, ViewStyle } from 'react-native'
+import { Pressable, View } from './primitives'
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** What a screen reader calls it. */
@@ -19,22 +20,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   children?: ReactNode
 }
 
-const FACES = StyleSheet.create(
-  Object.fromEntries(
-    Object.entries(tones).map(([tone, { face, edge }]) => [
-      tone,
-      { backgroundColor: face, borderColor: edge },
-    ]),
-  ),
-)
-const CORNERS = StyleSheet.create(
-  Object.fromEntries(Object.entries(radii).map(([name, borderRadius]) => [name, { borderRadius }])),
-)
-const SHAPES = StyleSheet.create({
-  whole: { minWidth: sizes.target, minHeight: sizes.target },
-  raised: { borderWidth: borders.side, borderBottomWidth: borders.edge },
-  sunk: { borderWidth: borders.side, marginTop: borders.edge - borders.side },
-})
+const SINK = borders.edge - borders.side
 
 /** A raised surface whose bottom edge sinks while it is pressed. Every control is one. */
 export function Tappable(props: TappableProps): ReactNode {
@@ -59,12 +45,19 @@ export function Tappable(props: TappableProps): ReactNode {
       {...(description && { accessibilityHint: description, 'aria-describedby': descriptionId })}
       {...(chosen !== undefined && chosenState(chosen))}
       {...rest}
-      style={[SHAPES.whole, CORNERS[radius], style]}
+      style={{ minWidth: sizes.target, minHeight: sizes.target, borderRadius: radii[radius], ...style }}
     >
       {({ pressed }) => (
         <View
-          className={`grow select-none items-center justify-center ${className ?? ''}`}
-          style={[FACES[tone], CORNERS[radius], pressed ? SHAPES.sunk : SHAPES.raised]}
+          className={`face grow select-none items-center justify-center ${className ?? ''}`}
+          style={{
+            backgroundColor: tones[tone].face,
+            borderColor: tones[tone].edge,
+            borderRadius: radii[radius],
+            borderWidth: borders.side,
+            borderBottomWidth: pressed ? borders.side : borders.edge,
+            marginTop: pressed ? SINK : 0,
+          }}
         >
           {children}
           {description && <View id={descriptionId} aria-label={description} aria-hidden className="hidden" />}

@@ -1,6 +1,7 @@
 import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { ProgressBar } from '@/components/Meters'
+import { View } from '@/components/primitives'
 import { useTask } from '@/components/useTask'
 import { findTopic, TOPICS } from '@/content/catalog'
 import { assessmentPlan, startSession } from '@/features/session/launch'
@@ -11,7 +12,6 @@ import { breakdownOf, guideAtResult, pointsFor, weakestOf, type Session } from '
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { isAssessmentOpen } from './access'
 
 export function AssessmentResult({ session }: { session: Session }): ReactNode {

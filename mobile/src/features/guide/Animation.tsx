@@ -1,6 +1,7 @@
+import { View } from '@/components/primitives'
 import LottieView, { type AnimationObject } from 'lottie-react-native'
 import { useEffect, useRef, useState, type ReactNode } from 'react'
-import { Platform, View } from 'react-native'
+import { Platform } from 'react-native'
 import { FRAMES, type AnimationProps } from './moves'
 
 export function Animation({ source, part, size, still, onMoved }: AnimationProps): ReactNode {

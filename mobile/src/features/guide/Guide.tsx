@@ -1,9 +1,9 @@
 import { isCramped, useAppearance } from '@/components/appearance'
+import { Pressable, View } from '@/components/primitives'
 import { inLanguage, liveRegion } from '@/services/access'
 import type { Mood } from '@lapis/rules'
 import { colors, sizes, spacing, tones, type Tone } from '@lapis/theme'
 import type { ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
 import { Lapis } from './Lapis'
 
 interface Props {
@@ -60,7 +60,7 @@ export function Guide({ mood, tone = 'plain', size = 'small', height, tap, child
       >
         <View
           className="absolute h-3 w-3 border-b-2 border-l-2"
-          style={{ ...surface, ...tail, transform: [{ rotate: stacked ? '135deg' : '45deg' }] }}
+          style={{ ...surface, ...tail, transform: `rotate(${stacked ? 135 : 45}deg)` }}
         />
         <View {...liveRegion} style={{ direction: look.direction }}>
           {children}

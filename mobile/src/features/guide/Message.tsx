@@ -1,9 +1,9 @@
 import { AppText } from '@/components/AppText'
+import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
 import type { Mood } from '@lapis/rules'
 import { sizes } from '@lapis/theme'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import { Lapis } from './Lapis'
 
 interface Props {

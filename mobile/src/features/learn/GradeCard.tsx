@@ -3,6 +3,7 @@ import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
 import { ProgressBar } from '@/components/Meters'
 import { Picture } from '@/components/Picture'
+import { View } from '@/components/primitives'
 import { Tappable } from '@/components/Tappable'
 import { gradePicture, TOPICS } from '@/content/catalog'
 import type { Grade } from '@lapis/curriculum'
@@ -11,7 +12,6 @@ import { sizes } from '@lapis/theme'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 export function GradeCard({ grade, progress }: { grade: Grade; progress: TopicProgress[] }): ReactNode {
   const { t } = useTranslation()

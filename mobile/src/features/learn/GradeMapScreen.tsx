@@ -1,4 +1,5 @@
 import { GradeChoices } from '@/components/GradeChoices'
+import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
 import type { ScrollHandle } from '@/components/Scroll'
 import { TOPICS } from '@/content/catalog'
@@ -11,7 +12,7 @@ import { topicsOfGrade, topicToContinue } from '@lapis/rules'
 import { router, useLocalSearchParams } from 'expo-router'
 import { useRef, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View, type LayoutChangeEvent } from 'react-native'
+import type { LayoutChangeEvent } from 'react-native'
 import { TopicStone } from './TopicStone'
 
 /** The first stones are in view without scrolling. */

@@ -1,12 +1,12 @@
 import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
 import { Stars } from '@/components/Meters'
+import { View } from '@/components/primitives'
 import { Tappable } from '@/components/Tappable'
 import type { Level } from '@lapis/curriculum'
 import { sizes } from '@lapis/theme'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 interface Props {
   level: Level

@@ -2,11 +2,11 @@ import { useAppearance } from '@/components/appearance'
 import { AppText } from '@/components/AppText'
 import { ItalianText } from '@/components/ItalianText'
 import { Picture } from '@/components/Picture'
+import { View } from '@/components/primitives'
 import type { Topic } from '@lapis/curriculum'
 import { sizes } from '@lapis/theme'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 export function Example({ topic }: { topic: Topic }): ReactNode {
   const { t } = useTranslation()

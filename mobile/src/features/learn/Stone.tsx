@@ -1,10 +1,10 @@
 import { isCramped, useAppearance } from '@/components/appearance'
 import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
+import { View } from '@/components/primitives'
 import { Tappable, type TappableProps } from '@/components/Tappable'
 import { colors, sizes, type ColorName } from '@lapis/theme'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 interface Props extends Omit<TappableProps, 'label'> {
   /** Its place along the path, from 0. */

@@ -1,3 +1,4 @@
+import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
 import { findTopic } from '@/content/catalog'
 import { italianOf, usePacks } from '@/content/packs'
@@ -14,7 +15,6 @@ import { levelProgress, suggestedLevel } from '@lapis/rules'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { LevelButton } from './LevelButton'
 import { Example, RuleText } from './Rule'
 

@@ -1,6 +1,7 @@
 import { useAppearance } from '@/components/appearance'
 import { Stars } from '@/components/Meters'
 import { Picture } from '@/components/Picture'
+import { View } from '@/components/primitives'
 import type { TopicEntry } from '@/content/catalog'
 import { LEVELS } from '@lapis/curriculum'
 import { playedLevels, topicStars, type TopicProgress } from '@lapis/rules'
@@ -8,7 +9,6 @@ import { sizes } from '@lapis/theme'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Stone } from './Stone'
 
 interface Props {

@@ -1,5 +1,6 @@
 import { AppText, Heading } from '@/components/AppText'
 import { Button } from '@/components/Button'
+import { View } from '@/components/primitives'
 import { useTask } from '@/components/useTask'
 import { TOPICS } from '@/content/catalog'
 import { italianOf } from '@/content/packs'
@@ -14,7 +15,6 @@ import { topicToContinue, type Profile } from '@lapis/rules'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 /** Home's banner: Lapis greets the child and points to the one next thing. */
 export function Welcome({ profile }: { profile: Profile }): ReactNode {

@@ -1,10 +1,10 @@
 import { useAppearance } from '@/components/appearance'
 import { Icon } from '@/components/Icon'
 import type { IconName } from '@/components/icons'
+import { View } from '@/components/primitives'
 import type { Profile } from '@lapis/rules'
 import { avatarColors, sizes } from '@lapis/theme'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 interface Props {
   profile: Pick<Profile, 'avatarColor'>

@@ -3,6 +3,7 @@ import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Field } from '@/components/Field'
 import { GradeChoices } from '@/components/GradeChoices'
+import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
 import type { ScrollHandle } from '@/components/Scroll'
 import { Tappable } from '@/components/Tappable'
@@ -12,7 +13,6 @@ import { checkName, MAX_PROFILES, type Profile, type ProfileFields } from '@lapi
 import { avatarColors, sizes, spacing } from '@lapis/theme'
 import { useRef, useState, type ComponentProps, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { Avatar } from './Avatar'
 
 interface Props extends Partial<ComponentProps<typeof Screen>> {

@@ -3,12 +3,12 @@ import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import type { IconName } from '@/components/icons'
 import { ProgressBar } from '@/components/Meters'
+import { View } from '@/components/primitives'
 import { localDate } from '@/services/clock'
 import { dispatchForLearner, useLearner } from '@/stores/saved'
 import { missionsOn, type Mission } from '@lapis/rules'
 import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 const ICONS: Record<Mission['kind'], IconName> = {
   sessions: 'mission',

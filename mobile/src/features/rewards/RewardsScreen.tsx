@@ -3,12 +3,12 @@ import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import type { IconName } from '@/components/icons'
 import { ProgressBar } from '@/components/Meters'
+import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
 import { useLearner, useProfile } from '@/stores/saved'
 import { BADGE_CODES, POINTS_PER_LEVEL, type Badge } from '@lapis/rules'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { MissionCard } from './MissionCard'
 
 const BADGE_ICONS: Record<Badge['code'], IconName> = {

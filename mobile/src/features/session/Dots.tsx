@@ -1,7 +1,7 @@
+import { View } from '@/components/primitives'
 import { SESSION_LENGTH } from '@lapis/rules'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 interface Props {
   index: number

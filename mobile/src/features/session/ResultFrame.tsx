@@ -4,6 +4,7 @@ import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import type { IconName } from '@/components/icons'
+import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
 import { useSettling } from '@/components/useSettling'
 import { italianOf } from '@/content/packs'
@@ -14,7 +15,6 @@ import { announce } from '@/services/access'
 import type { Mood } from '@lapis/rules'
 import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 export interface ResultAction {
   testID: string

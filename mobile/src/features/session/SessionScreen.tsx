@@ -14,13 +14,13 @@ function Playing({ session, items }: { session: Session; items: Item[] }): React
   const [resumedAt] = useState(session.status === 'paused' ? index : null)
   const item = items[index]!
   useEffect(() => {
-    dispatch({ type: 'sessionResumed', profileId, sessionId })
+    if (resumedAt !== null) dispatch({ type: 'sessionResumed', profileId, sessionId })
     // Leaving in any way, Back included, is a pause.
     return () => {
       dispatch({ type: 'sessionPaused', profileId, sessionId })
       usePausedHere.setState({ sessionId })
     }
-  }, [profileId, sessionId])
+  }, [profileId, sessionId, resumedAt])
   return (
     <Exercise
       session={session}

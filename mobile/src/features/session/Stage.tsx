@@ -1,7 +1,7 @@
+import { View } from '@/components/primitives'
 import { inLanguage, moveFocus } from '@/services/access'
 
 import { useEffect, useRef, type ReactNode } from 'react'
-import { View } from 'react-native'
 import type { Board } from './items/board'
 import { useDragging } from './items/dragging'
 import { ITEM_VIEWS } from './items/views'

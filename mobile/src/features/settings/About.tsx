@@ -8,6 +8,7 @@ const CREDITS = [
   'OpenDyslexic: Abelardo Gonzalez, CC BY 3.0',
   'Fluent Emoji: Microsoft, MIT',
   'Font Awesome Free 6: Fonticons, CC BY 4.0',
+  'Kokoro-82M: hexgrad, Apache 2.0',
 ]
 
 export function About(): ReactNode {

@@ -1,9 +1,9 @@
 import { Button } from '@/components/Button'
 import { Problem } from '@/components/Field'
+import { View } from '@/components/primitives'
 import { dispatch, useSaved } from '@/stores/saved'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 export function Notices(): ReactNode {
   const { t } = useTranslation()

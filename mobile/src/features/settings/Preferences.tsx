@@ -2,13 +2,13 @@ import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { Choices } from '@/components/Choices'
 import { Icon } from '@/components/Icon'
+import { View } from '@/components/primitives'
 import { Tappable } from '@/components/Tappable'
 import { LANGUAGES } from '@/i18n/languages'
 import { changeSettings, useSettings } from '@/stores/settings'
 import { FONTS, TEXT_SCALES } from '@lapis/rules'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 function Toggle({ setting }: { setting: 'animations' | 'sounds' | 'autoRead' }): ReactNode {
   const { t } = useTranslation()

@@ -1,6 +1,7 @@
 import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { ProgressBar, Stars } from '@/components/Meters'
+import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
 import { TOPICS } from '@/content/catalog'
 import { useLearner } from '@/stores/saved'
@@ -8,7 +9,6 @@ import { GRADES } from '@lapis/curriculum'
 import { completion, topicAccuracy, topicsOfGrade, topicStars } from '@lapis/rules'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 const percentOf = (share: number): { percent: number } => ({ percent: Math.round(share * 100) })
 

@@ -1,16 +1,15 @@
 import { useAppearance, textWidth } from '@/components/appearance'
 import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
+import { Pressable, View } from '@/components/primitives'
 import { Column } from '@/components/Scroll'
 import { chosenState } from '@/services/access'
 import { useProfileId } from '@/stores/saved'
 import { sizes, spacing } from '@lapis/theme'
-import { router, useIsFocused } from 'expo-router'
-import { Tabs } from 'expo-router/js-tabs'
+import { Navigator, router, TabRouter } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Pressable, View } from 'react-native'
-import { ScreenGuard } from './ScreenGuard'
+import { FrontScreen } from './ScreenGuard'
 
 const TABS = [
   { name: 'index', href: '/', label: 'tabs.learn', icon: 'learn' },
@@ -19,11 +18,13 @@ const TABS = [
   { name: 'worksheets', href: '/worksheets', label: 'tabs.worksheets', icon: 'worksheet' },
 ] as const
 
-function TabBar({ current }: { current: string | undefined }): ReactNode {
+function TabBar(): ReactNode {
   const { t } = useTranslation()
   const look = useAppearance()
+  const { state } = Navigator.useContext()
+  const current = state.routes[state.index]?.name
   const hasProfile = useProfileId() !== undefined
-  if (!useIsFocused() || !hasProfile) return null
+  if (!hasProfile) return null
   // Names too wide for the bar are left to the icons and to each screen's own title.
   const named =
     TABS.reduce(
@@ -44,20 +45,16 @@ function TabBar({ current }: { current: string | undefined }): ReactNode {
               role="button"
               aria-label={t(label)}
               {...chosenState(active)}
-              className="min-h-12 grow items-center justify-center rounded-md"
+              className="min-h-12 grow items-center justify-center rounded-md active:bg-green-soft"
               onPress={() => router.navigate(href)}
             >
-              {({ pressed }) => (
-                <>
-                  <View className={`rounded-md px-4 py-2 ${active || pressed ? 'bg-green-soft' : ''}`}>
-                    <Icon name={icon} color={color} />
-                  </View>
-                  {named && (
-                    <AppText size="caption" heavy color={color}>
-                      {t(label)}
-                    </AppText>
-                  )}
-                </>
+              <View className={`rounded-md px-4 py-2 ${active ? 'bg-green-soft' : ''}`}>
+                <Icon name={icon} color={color} />
+              </View>
+              {named && (
+                <AppText size="caption" heavy color={color}>
+                  {t(label)}
+                </AppText>
               )}
             </Pressable>
           )
@@ -67,16 +64,25 @@ function TabBar({ current }: { current: string | undefined }): ReactNode {
   )
 }
 
+/** Going back to a tab from another tab is a jump to it. */
+const tabRouter: typeof TabRouter = (options) => {
+  const tabs = TabRouter(options)
+  return {
+    ...tabs,
+    getStateForAction: (state, action, config) =>
+      tabs.getStateForAction(
+        state,
+        (action.type as string) === 'POP_TO' ? ({ ...action, type: 'JUMP_TO' } as typeof action) : action,
+        config,
+      ),
+  }
+}
+
 export function TabsLayout(): ReactNode {
   return (
-    <Tabs
-      screenOptions={{ headerShown: false }}
-      screenLayout={(screen) => <ScreenGuard {...screen} />}
-      tabBar={({ state }) => <TabBar current={state.routes[state.index]?.name} />}
-    >
-      {TABS.map(({ name }) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <Navigator router={tabRouter} initialRouteName="index">
+      <FrontScreen />
+      <TabBar />
+    </Navigator>
   )
 }

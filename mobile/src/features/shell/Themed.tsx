@@ -1,11 +1,12 @@
 import { AppearanceContext, type Appearance } from '@/components/appearance'
+import { View } from '@/components/primitives'
 import { directionOf } from '@/i18n/languages'
 import { inLanguage } from '@/services/access'
 import { useSettings } from '@/stores/settings'
 import { sizes, spacing } from '@lapis/theme'
 import { useMemo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 const TABLET = { width: 700, height: 768, zoom: 1.2 }

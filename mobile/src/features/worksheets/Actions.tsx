@@ -1,10 +1,10 @@
 import { Button } from '@/components/Button'
 import { Problem } from '@/components/Field'
+import { View } from '@/components/primitives'
 import { useTask } from '@/components/useTask'
 import { printDocument, shareDocument } from '@/services/documents'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 
 /** Print and Share/Save. They wait for the file, but not for its preview. */
 export function Actions({ uri, title }: { uri: string | undefined; title: string }): ReactNode {

@@ -4,11 +4,11 @@ import { Card } from '@/components/Card'
 import { Choices } from '@/components/Choices'
 import { Dialog } from '@/components/Dialog'
 import { GradeChoices } from '@/components/GradeChoices'
+import { View } from '@/components/primitives'
 import { findTopic, TOPICS } from '@/content/catalog'
 import { LEVELS } from '@lapis/curriculum'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { useFilters } from './filters'
 
 function Filter({ name, children }: { name: string; children: ReactNode }): ReactNode {

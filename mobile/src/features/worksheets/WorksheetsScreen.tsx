@@ -1,12 +1,12 @@
 import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
+import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
 import { Tappable } from '@/components/Tappable'
 import type { Worksheet } from '@lapis/curriculum'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import { FilterCard } from './FilterCard'
 import { matching, useFilters } from './filters'
 

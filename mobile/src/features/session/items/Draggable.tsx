@@ -1,5 +1,6 @@
+import { View } from '@/components/primitives'
 import { useContext, useLayoutEffect, useMemo, useState, type ReactNode } from 'react'
-import { Animated, View, type ViewStyle } from 'react-native'
+import { Animated, type ViewStyle } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { Drag, type DragHandlers } from './drag'
 import { DraggingContext } from './dragging'

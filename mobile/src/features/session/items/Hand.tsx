@@ -1,8 +1,8 @@
 import { Picture } from '@/components/Picture'
+import { View } from '@/components/primitives'
 import demos from '@/generated/demos.json'
 import { sizes } from '@lapis/theme'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 /** The hand that taps in a demonstration. It hangs below the middle of what holds it. */
 export function Hand(): ReactNode {

@@ -1,12 +1,12 @@
 import { isCramped, textWidth, useAppearance, type Appearance } from '@/components/appearance'
 import { ItalianText } from '@/components/ItalianText'
 import { Picture, pictureBox } from '@/components/Picture'
+import { View } from '@/components/primitives'
 import { inLanguage } from '@/services/access'
 import { GAP, promptSpeech } from '@lapis/curriculum'
 import { sizes, spacing, type TextSize } from '@lapis/theme'
 import { memo, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
 import type { Board } from './board'
 
 const PADDING = spacing[2]

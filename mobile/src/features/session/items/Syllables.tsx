@@ -1,7 +1,7 @@
 import { useAppearance } from '@/components/appearance'
+import { View } from '@/components/primitives'
 import { answersOf } from '@lapis/curriculum'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import type { Board } from './board'
 import { useDragging } from './dragging'
 import { tileTextSize } from './layout'

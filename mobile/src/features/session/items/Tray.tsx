@@ -1,7 +1,7 @@
 import { useAppearance } from '@/components/appearance'
+import { View } from '@/components/primitives'
 import { sizes } from '@lapis/theme'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 import type { Board } from './board'
 import { DragTile } from './DragTile'
 import { columnWidth, tileTextSize, tileWidth } from './layout'

@@ -50,20 +50,21 @@ export class Drag {
   }
 
   pan(enabled: boolean, sidewaysOnly: boolean): PanGesture {
+    // Callbacks written inline here would be compiled to worklets, which have no `this`.
     const pan = Gesture.Pan()
       .runOnJS(true)
       .enabled(enabled)
       .maxPointers(1)
-      .onBegin((finger) => this.begin(finger))
-      .onStart(() => this.lift())
-      .onUpdate((finger) => this.follow(this.travel(finger)))
-      .onEnd((finger, released) => this.end(released ? this.travel(finger) : null))
+      .onBegin(this.begin)
+      .onStart(this.lift)
+      .onUpdate(this.follow)
+      .onEnd(this.end)
     return sidewaysOnly
       ? pan.activeOffsetX([-START_DISTANCE, START_DISTANCE])
       : pan.minDistance(START_DISTANCE)
   }
 
-  private begin({ x, y, absoluteX, absoluteY }: Finger & Point): void {
+  private readonly begin = ({ x, y, absoluteX, absoluteY }: Finger & Point): void => {
     this.start = { x: absoluteX, y: absoluteY }
     this.seat?.measureInWindow((left, top) => (this.startInWindow = { x: left + x, y: top + y }))
     this.dragging.getState().targets.forEach((view, place) => {
@@ -82,25 +83,27 @@ export class Drag {
     return placeAt({ x: this.startInWindow.x + x, y: this.startInWindow.y + y }, this.boxes)
   }
 
-  private lift(): void {
+  private readonly lift = (): void => {
     this.busyUntil = Infinity
     this.setLifted(true)
     this.dragging.setState({ liftedSlot: this.handlers?.fromSlot ?? null })
     this.handlers?.onLift()
   }
 
-  private follow(travel: Point): void {
+  private readonly follow = (finger: Finger): void => {
+    const travel = this.travel(finger)
     this.offset.setValue(travel)
     this.dragging.setState({ hovered: this.placeAfter(travel) })
   }
 
-  /** The travel is null when the system took the gesture away. */
-  private end(travel: Point | null): void {
+  /** The finger was not released when the system took the gesture away. */
+  private readonly end = (finger: Finger, released: boolean): void => {
     this.busyUntil = Date.now() + CLICK_MS
     this.offset.setValue(NOWHERE)
     this.setLifted(false)
     this.dragging.setState({ hovered: null, liftedSlot: null })
-    if (!travel) return
+    if (!released) return
+    const travel = this.travel(finger)
     if (Math.hypot(travel.x, travel.y) < WOBBLE) this.handlers?.onTap()
     else this.handlers?.onDrop(this.placeAfter(travel))
   }
