@@ -18,6 +18,8 @@ MAX_TOKENS = 256
 
 whisper = WhisperModel(str(CACHE / "whisper"), device="cpu", compute_type="int8", cpu_threads=1)
 tokenizer = Tokenizer(whisper.hf_tokenizer, multilingual=True, task="transcribe", language="it")
+# After the token "isce" this model writes language tags and starts again, so it must spell it in parts.
+SUPPRESSED = [-1, whisper.hf_tokenizer.token_to_id("isce")]
 
 for line in sys.stdin:
     job = json.loads(line)
@@ -28,6 +30,10 @@ for line in sys.stdin:
     window = np.ascontiguousarray(whisper.feature_extractor(padded)[None, :, : seconds * 100])
     prompt = whisper.get_prompt(tokenizer, tokenizer.encode(job["prompt"]), without_timestamps=True)
     [result] = whisper.model.generate(
-        ctranslate2.StorageView.from_array(window), [prompt], beam_size=1, max_length=MAX_TOKENS
+        ctranslate2.StorageView.from_array(window),
+        [prompt],
+        beam_size=1,
+        max_length=MAX_TOKENS,
+        suppress_tokens=SUPPRESSED,
     )
     print(json.dumps(tokenizer.decode(result.sequences_ids[0]).strip()), flush=True)
