@@ -3,7 +3,7 @@ import { GRADES, picturesOf, VOICE_FOLDER, WORKSHEET_FOLDER, type Item } from '@
 import { loadCurriculum } from '@lapis/curriculum/src/load'
 import { suitsGame } from '@lapis/rules'
 import { globSync } from 'tinyglobby'
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs'
+import { linkSync, mkdirSync, rmSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { pictureSvgs } from '../content/pictures'
 import { allStrings } from '../content/strings'
@@ -54,10 +54,12 @@ function writeAssetLists(name: string, pattern: string, listOf: (file: string) =
   const lists = new Map<string, string[]>()
   for (const file of globSync(pattern, { cwd: ROOT }).sort()) {
     const id = path.parse(file).name
-    lists.set(listOf(id), [
-      ...(lists.get(listOf(id)) ?? []),
-      `  '${id}': () => require('../../../../${file}'),\n`,
-    ])
+    const list = listOf(id)
+    // Metro reads an asset's whole folder for each asset, so thousands in one folder would take it half an hour.
+    const link = `${list}/${path.basename(file)}`
+    mkdirSync(path.join(OUT, name, list), { recursive: true })
+    linkSync(path.join(ROOT, file), path.join(OUT, name, link))
+    lists.set(list, [...(lists.get(list) ?? []), `  '${id}': () => require('./${link}'),\n`])
   }
   lists.forEach((lines, list) => write(`${name}/${list}.js`, `module.exports = {\n${lines.join('')}}\n`))
   const loaders = [...lists.keys()].map((list) => `  '${list}': () => require('./${name}/${list}.js'),\n`)
@@ -110,7 +112,7 @@ writeChunks(
 )
 write('letter-widths.json', letterWidths(ROOT))
 writeChunks('strings', strings)
-writeAssetLists('clips', `${VOICE_FOLDER}/*.mp3`, (clip) => clip.slice(0, 1))
+writeAssetLists('clips', `${VOICE_FOLDER}/*.mp3`, (clip) => clip.slice(-2))
 writeAssetLists('sheets', `${WORKSHEET_FOLDER}/*.pdf`, (sheet) => sheet.slice(0, 2))
 writePageStyles(ROOT)
 copyPdfViewer(ROOT)

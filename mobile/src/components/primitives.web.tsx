@@ -17,7 +17,7 @@ function attributes(base: string, { className, style, testID, ...props }: Native
 }
 
 export function View(props: Native.ViewProps & { ref?: Ref<Native.View> }): ReactNode {
-  if (props.ref || props.onLayout || props.pointerEvents) return <Native.View {...props} />
+  if ('ref' in props || props.onLayout || props.pointerEvents) return <Native.View {...props} />
   return <div {...attributes('view', props)} />
 }
 

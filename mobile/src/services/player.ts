@@ -11,7 +11,7 @@ const EFFECTS = {
 const STALLED_MS = 5000
 
 function assetOf(sound: Sound): number {
-  const asset = 'effect' in sound ? EFFECTS[sound.effect] : clipLists[sound.clip.slice(0, 1)]?.()[sound.clip]
+  const asset = 'effect' in sound ? EFFECTS[sound.effect] : clipLists[sound.clip.slice(-2)]?.()[sound.clip]
   if (!asset) throw new Error('This text has no clip')
   return asset()
 }

@@ -58,7 +58,7 @@ levels:
     - id: 105
       type: gapDrag
       instruction: gap-word
-      prompt: "Maggioranza: il lago è ___ profondo del fiume."
+      prompt: 'Maggioranza: il lago è ___ profondo del fiume.'
       options: [più, meno]
       answer: più
       hint: look-around
@@ -114,7 +114,7 @@ levels:
     - id: 111
       type: gapDrag
       instruction: gap-word
-      prompt: "Minoranza: la via è ___ larga della piazza."
+      prompt: 'Minoranza: la via è ___ larga della piazza.'
       options: [più, meno]
       answer: meno
       hint: look-around
