@@ -88,3 +88,15 @@ test('an unknown address leads Home', async ({ app, page }) => {
   await app.openStored({}, '/rewards')
   await expect(app.id('profile-create')).toBeVisible()
 })
+
+test('Back after a reload does not lock the tab out of its own data', async ({ app, page }) => {
+  await app.openWith(withFifty)
+  await app.tap('grade-1', 'stone-g1-vowels')
+  await app.id('rule').waitFor()
+  await page.reload()
+  await app.id('rule').waitFor()
+  await page.goBack()
+  await expect(app.id('stone-review')).toBeAttached()
+  await page.goBack()
+  await expect(app.id('home-points')).toHaveText('50')
+})

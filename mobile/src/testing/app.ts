@@ -1,5 +1,6 @@
 import { loadItems } from '@/content/packs'
 import { usePausedHere } from '@/features/session/pause'
+import { useLaunch } from '@/features/shell/useStartUp'
 import { activeLearner, useSaved } from '@/stores/saved'
 import { NOTHING_SAVED } from '@lapis/rules'
 import { byTaps } from '@lapis/rules/src/testing/playing'
@@ -14,6 +15,7 @@ export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms))
 async function launch() {
   useSaved.setState({ saved: NOTHING_SAVED })
   usePausedHere.setState({ sessionId: null })
+  useLaunch.setState(useLaunch.getInitialState())
   renderRouter(path.join(__dirname, '../../app'))
   await wait()
 }
