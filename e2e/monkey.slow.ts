@@ -3,8 +3,8 @@ import { hurry } from './hurry'
 
 const RUNS = 5
 const STEPS_PER_RUN = 1000
-/** Erasing is the one way to lose points, and it is behind the gate and a confirmation. Printing opens a system dialog. */
-const SPARED = ['dialog-confirm', 'worksheet-print']
+/** Erasing is the one way to lose points, and it is behind the gate and a confirmation.  */
+const SPARED = ['dialog-confirm']
 /** Favoured, so that a run gets through sessions to their results. */
 const ONWARD = /^(option|group|card)-|^(check|next|demo-skip|level-\d|home-continue)$/
 
@@ -19,7 +19,7 @@ async function survey() {
   ]
   for (
     const deadline = Date.now() + 15000;
-    !document.querySelector('main button') && Date.now() < deadline;
+    !document.querySelector('main :is(button, [role=heading])') && Date.now() < deadline;
   ) {
     await new Promise((resolve) => setTimeout(resolve, 10))
   }
@@ -47,7 +47,8 @@ for (let run = 1; run <= RUNS; run++) {
     test.setTimeout(900_000)
     const random = seeded(run * 7919)
     const pick = (values) => values[Math.floor(random() * values.length)]
-    await page.addInitScript(`${hurry}; Math.random = (${seeded})(${run})`)
+    // The system's print dialog would hold the page until a person closed it.
+    await page.addInitScript(`${hurry}; window.print = () => {}; Math.random = (${seeded})(${run})`)
     await app.openWith({
       profiles: [
         {

@@ -3,6 +3,7 @@ import { solutionOf } from '@lapis/rules'
 import { expect, test } from './app'
 import { items, strings, topics, wrongPlacement } from './content'
 
+const VOWELS_CARD = cardSpeech(topics.find(({ id }) => id === 'g1-vowels'))
 const [pictured] = items.filter(({ topicId, type }) => topicId === 'g1-vowels' && type === 'choice')
 
 /** Notes each sound that really starts, and the most that ever play together. */
@@ -70,7 +71,7 @@ test('with auto-read, Lapis reads a whole grade 1 session by himself', async ({ 
   }
   await expectHeard(page, [
     'finished',
-    ...clips(strings.it['lapis.result.corrected'], strings.it['lapis.result.again']),
+    ...clips(strings.it['lapis.result.corrected'], VOWELS_CARD, strings.it['lapis.result.again']),
   ])
 })
 
@@ -108,9 +109,7 @@ test('quick taps never overlap two clips, any can be stopped, and leaving stops 
   expect(await page.evaluate(() => [window.mostAtOnce, window.sounding()])).toEqual([1, 0])
   await app.openWith({}, '/topic/g1-vowels')
   await app.tap('listen')
-  await expect
-    .poll(() => page.evaluate(() => window.heard))
-    .toEqual(clips(cardSpeech(topics.find(({ id }) => id === 'g1-vowels'))))
+  await expect.poll(() => page.evaluate(() => window.heard)).toEqual(clips(VOWELS_CARD))
   await expect(app.id('mood-explaining').locator('clipPath')).toBeAttached()
   await app.tap('back')
   await expect(app.id('stone-review')).toBeAttached()
