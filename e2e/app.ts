@@ -119,6 +119,11 @@ export class App {
     return played
   }
 
+  /** How many parts of Lapis, or of anything else, are in motion. */
+  moving(): Promise<number> {
+    return this.page.evaluate(() => document.getAnimations().length)
+  }
+
   async expectPoints(points: number): Promise<void> {
     await this.open('/')
     await expect(this.id('home-points')).toHaveText(String(points))

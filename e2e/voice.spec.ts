@@ -110,7 +110,8 @@ test('quick taps never overlap two clips, any can be stopped, and leaving stops 
   await app.openWith({}, '/topic/g1-vowels')
   await app.tap('listen')
   await expect.poll(() => page.evaluate(() => window.heard)).toEqual(clips(VOWELS_CARD))
-  await expect(app.id('mood-explaining').locator('clipPath')).toBeAttached()
+  // Once his move is over, only his mouth goes on.
+  await expect.poll(() => app.moving()).toBe(1)
   await app.tap('back')
   await expect(app.id('stone-review')).toBeAttached()
   expect(await page.evaluate(() => window.sounding())).toBe(0)

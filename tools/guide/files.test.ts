@@ -3,7 +3,11 @@ import path from 'node:path'
 import { guideFiles } from './files'
 
 const folder = path.join(__dirname, '../../mobile/assets/guide')
-const { 'stills.json': stills, ...animations } = JSON.parse(JSON.stringify(guideFiles))
+const {
+  'stills.json': stills,
+  'puppets.json': puppets,
+  ...animations
+} = JSON.parse(JSON.stringify(guideFiles))
 
 const tracks = (node) =>
   typeof node !== 'object' ? [] : node.a === 1 ? [node.k] : Object.values(node).flatMap(tracks)
@@ -33,6 +37,17 @@ describe.each(Object.keys(animations))('%s', (name) => {
       expect(keys.filter(({ t }) => t <= 36).at(-1).s).toEqual(rest)
       expect(keys.at(-1).t).toBeLessThanOrEqual(60)
     }
+  })
+
+  test('has the tracks of its puppet, which start and end in the pose', () => {
+    const puppet = puppets.drawings[name.replace('.json', '')]
+    const groups = [...puppet.matchAll(/<g style="[^"]*transform:([^"]+)"([^>]*)>/g)]
+    const lists = groups.flatMap(([, rest, data]) =>
+      [...data.matchAll(/"([^"]+)"/g)].map(([, steps]) => ({ rest, steps: steps.split(';') })),
+    )
+    expect(lists.flatMap(({ steps }) => steps)).toHaveLength(all.flat().length)
+    for (const { rest, steps } of lists) expect([steps[0], steps.at(-1)]).toEqual([rest, rest])
+    expect(puppet).toContain('data-move')
   })
 
   test('moves one part alone while he speaks', () => {

@@ -1,10 +1,7 @@
 import { toContours } from './contours'
 import { isPart, SIZE, type Part, type Piece, type Shape } from './drawing'
+import { EASE, FRAME_RATE, MOVE_END, moveTrack, SPEECH_END, SPEECH_START, track } from './timing'
 
-/** Players stop a frame short of a segment's end, so the move settles before speech starts. */
-const MOVE_END = 34
-const SPEECH_START = 36
-const SPEECH_END = 60
 const ROUND = 2
 
 type Json = Record<string, unknown>
@@ -12,32 +9,23 @@ type Key = [frame: number, value: number]
 
 const fixed = (value: unknown): Json => ({ a: 0, k: value })
 
-/** Spreads the steps evenly between two frames that both hold the resting value. */
-function spread(rest: number, steps: number[] | undefined, first: number, last: number): Key[] {
-  if (!steps) return []
-  return [rest, ...steps, rest].map((value, index) => [
-    Math.round(first + ((last - first) * index) / (steps.length + 1)),
-    value,
-  ])
-}
+/** Spreads a track's values evenly between two frames. */
+const spread = (values: number[], first: number, last: number): Key[] =>
+  values.map((value, index) => [Math.round(first + ((last - first) * index) / (values.length - 1)), value])
 
-const moveKeys = (rest: number, offsets?: number[]): Key[] =>
-  spread(
-    rest,
-    offsets?.map((offset) => rest + offset),
-    0,
-    MOVE_END,
-  )
+const moveKeys = (rest: number, offsets?: number[]): Key[] => spread(moveTrack(rest, offsets), 0, MOVE_END)
 
 function property(rest: number, keys: Key[], toValue: (value: number) => number | number[]): Json {
   if (keys.length === 0) return fixed(toValue(rest))
-  const ease = { o: { x: 0.4, y: 0 }, i: { x: 0.6, y: 1 } }
-  return { a: 1, k: keys.map(([t, value]) => ({ t, s: [toValue(value)].flat(), ...ease })) }
+  return { a: 1, k: keys.map(([t, value]) => ({ t, s: [toValue(value)].flat(), ...EASE })) }
 }
 
 function transform(part: Omit<Part, 'pieces'>): Json {
   const { pivot, turn = 0, shift: [dx, dy] = [0, 0], height = 100, move = {}, speech } = part
-  const heights = [...moveKeys(height, move.height), ...spread(height, speech, SPEECH_START, SPEECH_END)]
+  const heights = [
+    ...moveKeys(height, move.height),
+    ...spread(track(height, speech), SPEECH_START, SPEECH_END),
+  ]
   return {
     a: fixed(pivot),
     p: property(0, moveKeys(0, move.rise), (rise) => [pivot[0] + dx, pivot[1] + dy - rise]),
@@ -77,7 +65,7 @@ const group = (piece: Piece): Json => ({
 export const toLottie = (name: string, drawing: Part): Json => ({
   v: '5.7.0',
   nm: name,
-  fr: 30,
+  fr: FRAME_RATE,
   ip: 0,
   op: SPEECH_END,
   w: SIZE,

@@ -1,7 +1,7 @@
 import svgpath from 'svgpath'
 import { isPart, SIZE, type Part, type Piece, type Shape } from './drawing'
 
-function shapeMarkup({ outline, fill, stroke }: Shape): string {
+export function shapeMarkup({ outline, fill, stroke }: Shape): string {
   const paint = [
     fill && `fill="${fill}"`,
     stroke && `stroke="${stroke.colour}" stroke-width="${stroke.width}"`,
@@ -27,6 +27,9 @@ function partMarkup({ pivot: [x, y], pieces, turn, shift: [dx, dy] = [0, 0], hei
 
 const markup = (piece: Piece): string => (isPart(piece) ? partMarkup(piece) : shapeMarkup(piece))
 
-/** The drawing at rest, as an SVG document with no size of its own. */
-export const toSvg = (drawing: Part, viewBox: string = `0 0 ${SIZE} ${SIZE}`): string =>
-  `<svg viewBox="${viewBox}" xmlns="http://www.w3.org/2000/svg"><g fill="none" stroke-linecap="round" stroke-linejoin="round">${markup(drawing)}</g></svg>`
+/** An SVG document with no size of its own. */
+export const svgDocument = (content: string, viewBox: string = `0 0 ${SIZE} ${SIZE}`): string =>
+  `<svg viewBox="${viewBox}" xmlns="http://www.w3.org/2000/svg"><g fill="none" stroke-linecap="round" stroke-linejoin="round">${content}</g></svg>`
+
+/** The drawing at rest. */
+export const toSvg = (drawing: Part, viewBox?: string): string => svgDocument(markup(drawing), viewBox)

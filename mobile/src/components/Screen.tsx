@@ -1,10 +1,9 @@
 import type { ReactNode, Ref } from 'react'
 import { useTranslation } from 'react-i18next'
-import { KeyboardAvoidingView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Heading } from './AppText'
 import { IconButton } from './Button'
-import { View } from './primitives'
+import { KeyboardAvoidingView, View } from './primitives'
 import { Column, Scroll, type ScrollHandle } from './Scroll'
 
 interface Props {

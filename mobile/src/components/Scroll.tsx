@@ -1,10 +1,10 @@
 import { useSettings } from '@/stores/settings'
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
 import { useAppearance } from './appearance'
 import { IconButton } from './Button'
 import { View } from './primitives'
+import { Viewport, type Extent, type ViewportHandle } from './Viewport'
 
 export interface ScrollHandle {
   scrollTo(y: number): void
@@ -31,45 +31,32 @@ export function Column({ className, children }: Pick<Props, 'className' | 'child
 
 export function Scroll({ children, className, cue, ref }: Props): ReactNode {
   const { t } = useTranslation()
-
-  const view = useRef<ScrollView>(null)
-  const extent = useRef({ offset: 0, visible: Infinity, content: 0 })
+  const view = useRef<ViewportHandle>(null)
+  const extent = useRef<Extent>({ offset: 0, visible: Infinity, content: 0 })
   const [moreBelow, setMoreBelow] = useState(false)
   const [scrolls, setScrolls] = useState(false)
-  const measure = (change: Partial<typeof extent.current>): void => {
+  const measure = (change: Partial<Extent>): void => {
     const { offset, visible, content } = Object.assign(extent.current, change)
     setMoreBelow(content - offset - visible > SLACK)
     setScrolls(content > visible)
   }
   useImperativeHandle(ref, () => ({
     scrollTo: (y) => {
-      if (y !== extent.current.offset) view.current?.scrollTo({ y, animated: false })
+      if (y !== extent.current.offset) view.current?.scrollTo(y, false)
     },
   }))
   const pageDown = (): void => {
     const { offset, visible } = extent.current
-    view.current?.scrollTo({ y: offset + visible * 0.7, animated: useSettings.getState().animations })
+    view.current?.scrollTo(offset + visible * 0.7, useSettings.getState().animations)
   }
   return (
     <View className="flex-1">
-      <ScrollView
-        ref={view}
-        // A page of text with no control in it must still scroll by keyboard.
-        tabIndex={scrolls ? 0 : undefined}
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        scrollEventThrottle={100}
-        contentContainerStyle={{ flexGrow: 1 }}
-        {...(cue && {
-          onLayout: ({ nativeEvent }) => measure({ visible: nativeEvent.layout.height }),
-          onContentSizeChange: (_, content) => measure({ content }),
-          onScroll: ({ nativeEvent }) => measure({ offset: nativeEvent.contentOffset.y }),
-        })}
-      >
+      {/* A page of text with no control in it must still scroll by keyboard. */}
+      <Viewport ref={view} focusable={scrolls} onMeasure={cue ? measure : undefined}>
         <Column className={`grow ${className ?? ''}`}>{children}</Column>
-      </ScrollView>
+      </Viewport>
       {moreBelow && (
-        <View className="absolute inset-x-1 bottom-1 items-end" pointerEvents="box-none">
+        <View className="absolute bottom-1 self-end px-1">
           <IconButton
             testID="scroll-cue"
             icon="down"

@@ -1,28 +1,31 @@
 // Plain elements, which render several times faster than react-native-web's. Their base styles are in the page's
-// style sheet (tools/build/page.ts), and a `style` given to them must also be valid CSS. Whatever needs
-// measuring or a timed press goes to react-native-web.
-import type { CSSProperties, ReactNode, Ref } from 'react'
+// style sheet (tools/build/page.ts), and a `style` given to them must be one object that is also valid CSS.
+// Whatever needs `onLayout` or a timed press goes to react-native-web.
+import type { CSSProperties, ReactNode } from 'react'
 import * as Native from 'react-native'
 
 const PHONE_ONLY = /^(accessib|android_|collapsable|onAccessibility)/
 
-function attributes(base: string, { className, style, testID, ...props }: Native.ViewProps): object {
+function attributes(base: string, { className, testID, ...props }: Native.ViewProps): object {
   const all: Record<string, unknown> = {
     className: className ? `${base} ${className}` : base,
-    style: Native.StyleSheet.flatten(style),
     'data-testid': testID,
   }
   for (const name in props) if (!PHONE_ONLY.test(name)) all[name] = props[name as keyof typeof props]
   return all
 }
 
-export function View(props: Native.ViewProps & { ref?: Ref<Native.View> }): ReactNode {
-  if ('ref' in props || props.onLayout || props.pointerEvents) return <Native.View {...props} />
-  return <div {...attributes('view', props)} />
+export function View(props: Native.ViewProps): ReactNode {
+  return props.onLayout ? <Native.View {...props} /> : <div {...attributes('view', props)} />
+}
+
+/** A browser makes room for its keyboard by itself. */
+export function KeyboardAvoidingView({ style, children }: Native.KeyboardAvoidingViewProps): ReactNode {
+  return <View style={style}>{children}</View>
 }
 
 export function Text({ style, ...props }: Native.TextProps): ReactNode {
-  const { lineHeight, writingDirection, ...css } = Native.StyleSheet.flatten(style)
+  const { lineHeight, writingDirection, ...css } = style as Native.TextStyle
   return (
     <div
       {...attributes('words', props as Native.ViewProps)}
@@ -48,3 +51,6 @@ export function Pressable(props: Native.PressableProps): ReactNode {
     </button>
   )
 }
+
+export const Svg = 'svg'
+export const Path = 'path'

@@ -15,10 +15,11 @@ interface Voice {
 
 export const useVoice = create<Voice>(() => ({ saying: null, failed: false }))
 
-let current = new AbortController()
+let current: AbortController | undefined
 
 export function hush(): void {
-  current.abort()
+  current?.abort()
+  current = undefined
   useVoice.setState({ saying: null, failed: false })
 }
 
@@ -34,5 +35,7 @@ export async function say(texts: string[], effect?: Effect): Promise<void> {
     // The rest is still worth hearing when one clip fails.
     await play({ clip: clipName(text) }, signal).catch(() => (failed = true))
   }
-  if (!signal.aborted) useVoice.setState({ saying: null, failed })
+  if (signal.aborted) return
+  current = undefined
+  useVoice.setState({ saying: null, failed })
 }

@@ -107,6 +107,8 @@ export const fonts = {
 } as const
 
 export const motion = {
+  /** How long sounds and other costly work wait, so that the answer to a tap is drawn first. */
+  lag: 50,
   fast: 120,
   normal: 220,
   slow: 320,

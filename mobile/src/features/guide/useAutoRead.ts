@@ -1,8 +1,7 @@
 import { useSettings } from '@/stores/settings'
 import { hush, say, type Effect } from '@/stores/voice'
+import { motion } from '@lapis/theme'
 import { useEffect, useEffectEvent } from 'react'
-
-const AFTER_FRAME_MS = 40
 
 /** Each time `moment` changes: stops the voice, plays the effect, and says the texts if auto-read is on. */
 export function useAutoRead(moment: string, texts: string[], effect?: Effect): void {
@@ -12,8 +11,7 @@ export function useAutoRead(moment: string, texts: string[], effect?: Effect): v
   })
   useEffect(() => {
     hush()
-    // Starting a sound takes a few milliseconds, which the frame that answers the tap should not wait for.
-    const timer = setTimeout(read, AFTER_FRAME_MS)
+    const timer = setTimeout(read, motion.lag)
     return () => clearTimeout(timer)
   }, [moment])
 }

@@ -1,6 +1,6 @@
 import { View } from '@/components/primitives'
 import { SESSION_LENGTH } from '@lapis/rules'
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 interface Props {
@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** One dot an item, in fives. A finished dot looks the same however its item went. */
-export const Dots = memo(function Dots({ index, done, total }: Props): ReactNode {
+export function Dots({ index, done, total }: Props): ReactNode {
   const { t } = useTranslation()
   const label = t('home.place', { number: index + 1, total })
   const size = total > SESSION_LENGTH ? 'h-2 w-2 border' : 'h-4 w-4 border-2'
@@ -38,4 +38,4 @@ export const Dots = memo(function Dots({ index, done, total }: Props): ReactNode
         ))}
     </View>
   )
-})
+}

@@ -1,5 +1,4 @@
 import { useAppearance } from '@/components/appearance'
-import { IconButton } from '@/components/Button'
 import { View } from '@/components/primitives'
 import { Column, Scroll, type ScrollHandle } from '@/components/Scroll'
 import { useAutoRead } from '@/features/guide/useAutoRead'
@@ -18,16 +17,15 @@ import {
   type Session,
 } from '@lapis/rules'
 import { spacing } from '@lapis/theme'
-import { useEffect, useRef, useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Bubble } from './Bubble'
-import { Dots } from './Dots'
 import type { Board } from './items/board'
 import { DraggingContext, newDragging } from './items/dragging'
 import { MainButton, type MainAction } from './MainButton'
 import { demoScript, scriptFor } from './script'
 import { Stage } from './Stage'
+import { TopBar } from './TopBar'
 import { useDemo } from './useDemo'
 import { zonesFor } from './zones'
 
@@ -41,12 +39,12 @@ interface Props {
 
 /** The one frame in which every item is played: sessions, reviews, the final and the games made of items. */
 export function Exercise({ session, item, justResumed = false, onMove, onLeave }: Props): ReactNode {
-  const { t } = useTranslation()
   const zones = zonesFor(useAppearance())
   const scroll = useRef<ScrollHandle>(null)
   const listenedTo = useRef<string>(null)
   const [dragging] = useState(newDragging)
   const [watchingAgain, setWatchingAgain] = useState(false)
+  const watchAgain = useCallback(() => setWatchingAgain(true), [])
   const demoSeen = useLearner('demos').includes(item.type)
   const ended = currentOutcome(session) !== undefined
   const demo = useDemo(watchingAgain || !(demoSeen || ended) ? item.type : null)
@@ -85,24 +83,18 @@ export function Exercise({ session, item, justResumed = false, onMove, onLeave }
     send: onMove,
     voice: (text) => [...spokenOptions(item), ...(item.groups ?? [])].includes(text) && voice([text]),
   }
-  const inGame = session.kind === 'game'
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <View className="justify-center" style={{ height: zones.top }}>
         <Column className="flex-row items-center gap-2">
-          <IconButton
-            testID="pause"
-            icon={inGame ? 'back' : 'pause'}
-            label={t(inGame ? 'session.leave' : 'session.pause')}
-            onPress={onLeave}
-          />
-          <Dots index={index} done={session.outcomes.length} total={dealt.length} />
-          <IconButton
-            testID="demo-again"
-            icon="watch"
-            label={t('session.showDemo')}
-            onPress={() => setWatchingAgain(true)}
+          <TopBar
+            inGame={session.kind === 'game'}
+            index={index}
+            done={session.outcomes.length}
+            total={dealt.length}
+            onLeave={onLeave}
+            onWatch={watchAgain}
           />
           <VoiceButton texts={script.all} onListen={() => (listenedTo.current = item.id)} />
         </Column>

@@ -92,14 +92,14 @@ describe('dragging', () => {
   const TILE = { x: 50, y: 600 }
 
   // There is no layout here: the slots or groups stand in a row, and every tile is below them.
-  beforeEach(() =>
-    View.prototype.measureInWindow.mockImplementation(function (measured) {
+  beforeEach(() => {
+    View.prototype.getBoundingClientRect = function () {
       const ids = [this.props, ...[this.props.children].flat().map((child) => child?.props)]
       const place = ids.map((props) => /^(?:slot|group)-(\d)$/.exec(props?.testID)?.[1]).find(Boolean)
-      if (place) measured(place * TARGET.apart, TARGET.y, TARGET.side, TARGET.side)
-      else measured(TILE.x, TILE.y, TARGET.side, TARGET.side)
-    }),
-  )
+      const corner = place ? { x: place * TARGET.apart, y: TARGET.y } : TILE
+      return { ...corner, width: TARGET.side, height: TARGET.side }
+    }
+  })
 
   async function drag(option, absoluteX, absoluteY, state = State.END) {
     const { gesture } = screen

@@ -1,12 +1,12 @@
 import { motion } from '@lapis/theme'
 import { useEffect } from 'react'
-import { Animated } from 'react-native'
+
 import { Gesture } from 'react-native-gesture-handler'
 
 /** A module runs when it is first used. This uses the session's heavy ones while the child reads the topic card. */
 export function useWarmSession(): void {
   useEffect(() => {
-    const timer = setTimeout(() => [Gesture.Pan(), new Animated.ValueXY()], motion.normal)
+    const timer = setTimeout(() => Gesture.Pan(), motion.normal)
     return () => clearTimeout(timer)
   }, [])
 }

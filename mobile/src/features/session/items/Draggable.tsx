@@ -1,7 +1,9 @@
 import { View } from '@/components/primitives'
-import { useContext, useLayoutEffect, useMemo, useState, type ReactNode } from 'react'
-import { Animated, type ViewStyle } from 'react-native'
+import { useLagging } from '@/components/useLagging'
+import { createContext, memo, useContext, useLayoutEffect, useMemo, useState, type ReactNode } from 'react'
+import type { ViewStyle } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
+import { Carrier } from './Carrier'
 import { Drag, type DragHandlers } from './drag'
 import { DraggingContext } from './dragging'
 
@@ -13,19 +15,36 @@ interface Props extends DragHandlers {
   children: (onPress: () => void) => ReactNode
 }
 
+/** A detector sets its gesture up again whenever it renders, so the tile reaches it by context, not as a child. */
+const CargoContext = createContext<ReactNode>(null)
+const Cargo = (): ReactNode => useContext(CargoContext)
+
+const Grip = memo(function Grip(props: { drag: Drag; enabled: boolean; sidewaysOnly: boolean }): ReactNode {
+  const { drag, enabled, sidewaysOnly } = props
+  const { carryWith } = drag
+  const pan = useMemo(() => drag.pan(enabled, sidewaysOnly), [drag, enabled, sidewaysOnly])
+  return (
+    <GestureDetector gesture={pan} touchAction={sidewaysOnly ? 'pan-y' : 'none'}>
+      <Carrier ref={carryWith}>
+        <Cargo />
+      </Carrier>
+    </GestureDetector>
+  )
+})
+
 export function Draggable({ enabled, sidewaysOnly = false, style, children, ...handlers }: Props): ReactNode {
   const dragging = useContext(DraggingContext)
   const [lifted, setLifted] = useState(false)
   const [drag] = useState(() => new Drag(dragging, setLifted))
-  const { sitOn, press, offset } = drag
-  const pan = useMemo(() => drag.pan(enabled, sidewaysOnly), [drag, enabled, sidewaysOnly])
-  const moving = useMemo(() => ({ flexGrow: 1, transform: offset.getTranslateTransform() }), [offset])
+  const { sitOn, press } = drag
+  // The verdict doesn't wait for the gesture to be switched off: the rules refuse a late drop anyway.
+  const listening = useLagging(enabled)
   useLayoutEffect(() => drag.reportTo(handlers))
   return (
     <View ref={sitOn} collapsable={false} style={{ maxWidth: '100%', zIndex: lifted ? 2 : 1, ...style }}>
-      <GestureDetector gesture={pan} touchAction={sidewaysOnly ? 'pan-y' : 'none'}>
-        <Animated.View style={moving}>{children(press)}</Animated.View>
-      </GestureDetector>
+      <CargoContext value={children(press)}>
+        <Grip drag={drag} enabled={listening} sidewaysOnly={sidewaysOnly} />
+      </CargoContext>
     </View>
   )
 }

@@ -1,5 +1,6 @@
-import { Animated, type View } from 'react-native'
+import type { View } from 'react-native'
 import { Gesture, type PanGesture } from 'react-native-gesture-handler'
+import type { CarrierHandle } from './Carrier'
 import { placeAt, type Box, type DraggingStore, type Point } from './dragging'
 
 export interface DragHandlers {
@@ -23,12 +24,12 @@ const WOBBLE = 16
 const CLICK_MS = 50
 const NOWHERE: Point = { x: 0, y: 0 }
 
-/** One tile's drags. It moves the tile directly, so nothing is rendered again while the finger travels. */
+/** One tile's drags. */
 export class Drag {
-  readonly offset = new Animated.ValueXY()
-  private readonly boxes = new Map<number, Box>()
+  private boxes = new Map<number, Box>()
   private handlers: DragHandlers | null = null
   private seat: View | null = null
+  private carrier: CarrierHandle | null = null
   /** Where the finger came down, as the gesture reports it and as views are measured. */
   private start = NOWHERE
   private startInWindow = NOWHERE
@@ -40,6 +41,8 @@ export class Drag {
   ) {}
 
   readonly sitOn = (seat: View | null): void => void (this.seat = seat)
+
+  readonly carryWith = (carrier: CarrierHandle | null): void => void (this.carrier = carrier)
 
   readonly press = (): void => {
     if (Date.now() > this.busyUntil) this.handlers?.onTap()
@@ -66,12 +69,10 @@ export class Drag {
 
   private readonly begin = ({ x, y, absoluteX, absoluteY }: Finger & Point): void => {
     this.start = { x: absoluteX, y: absoluteY }
-    this.seat?.measureInWindow((left, top) => (this.startInWindow = { x: left + x, y: top + y }))
-    this.dragging.getState().targets.forEach((view, place) => {
-      view.measureInWindow((left, top, width, height) =>
-        this.boxes.set(place, { x: left, y: top, width, height }),
-      )
-    })
+    const seat = this.seat?.getBoundingClientRect() ?? NOWHERE
+    this.startInWindow = { x: seat.x + x, y: seat.y + y }
+    const { targets } = this.dragging.getState()
+    this.boxes = new Map([...targets].map(([place, view]) => [place, view.getBoundingClientRect()]))
   }
 
   /** From absolute positions, because a pan's own translation starts late. */
@@ -92,14 +93,14 @@ export class Drag {
 
   private readonly follow = (finger: Finger): void => {
     const travel = this.travel(finger)
-    this.offset.setValue(travel)
+    this.carrier?.moveTo(travel)
     this.dragging.setState({ hovered: this.placeAfter(travel) })
   }
 
   /** The finger was not released when the system took the gesture away. */
   private readonly end = (finger: Finger, released: boolean): void => {
     this.busyUntil = Date.now() + CLICK_MS
-    this.offset.setValue(NOWHERE)
+    this.carrier?.moveTo(NOWHERE)
     this.setLifted(false)
     this.dragging.setState({ hovered: null, liftedSlot: null })
     if (!released) return

@@ -1,0 +1,27 @@
+import { Drawing } from '@/components/Drawing'
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react'
+import puppets from '../../../assets/guide/puppets.json'
+import type { FigureProps } from './Figure'
+
+/** The browser plays the tracks in the drawing by itself. A Lottie player would hold up taps and drags. */
+export function Figure({ mood, size, act, onMoved }: FigureProps): ReactNode {
+  const holder = useRef<HTMLDivElement>(null)
+  const moved = useEffectEvent(onMoved)
+  useEffect(() => {
+    if (!act) return
+    const { duration, easing } = puppets.timing[act]
+    const tracks = [...holder.current!.querySelectorAll<SVGElement>(`[data-${act}]`)].map((part) =>
+      part.animate(
+        { transform: part.dataset[act]!.split(';'), easing },
+        { duration, iterations: act === 'talk' ? Infinity : 1 },
+      ),
+    )
+    tracks[0]!.onfinish = () => moved()
+    return () => tracks.forEach((track) => track.cancel())
+  }, [mood, act])
+  return (
+    <div ref={holder} style={{ width: size, height: size, contain: 'strict' }}>
+      <Drawing svg={puppets.drawings[mood]} size={size} />
+    </div>
+  )
+}

@@ -1,0 +1,30 @@
+import { IconButton } from '@/components/Button'
+import { View } from '@/components/primitives'
+import { memo, type ComponentProps, type ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Dots } from './Dots'
+
+interface Props extends ComponentProps<typeof Dots> {
+  inGame: boolean
+  onLeave: () => void
+  onWatch: () => void
+}
+
+const Control = memo(IconButton)
+
+/** The way out, the place in the session and the demonstration. */
+export const TopBar = memo(function TopBar({ inGame, onLeave, onWatch, ...dots }: Props): ReactNode {
+  const { t } = useTranslation()
+  return (
+    <View className="flex-1 flex-row items-center gap-2">
+      <Control
+        testID="pause"
+        icon={inGame ? 'back' : 'pause'}
+        label={t(inGame ? 'session.leave' : 'session.pause')}
+        onPress={onLeave}
+      />
+      <Dots {...dots} />
+      <Control testID="demo-again" icon="watch" label={t('session.showDemo')} onPress={onWatch} />
+    </View>
+  )
+})
