@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright'
 import { ITEM_TYPES } from '@lapis/curriculum'
-import { solutionOf } from '@lapis/rules'
+import { solutionOf, solutionText } from '@lapis/rules'
 import { expect, test, times } from './app'
 import { items } from './content'
 import { clippedTexts, smallTargets } from './inspect'
@@ -37,10 +37,9 @@ for (const type of ITEM_TYPES) {
     await expectAccessible(app, 'hint')
     await app.answer(false)
     await expectAccessible(app, 'explanation')
-    await expect(app.page.locator('[aria-live="polite"]').getByTestId('explanation')).toHaveAttribute(
-      'lang',
-      'it',
-    )
+    const announced = app.page.locator('[aria-live="polite"]')
+    await expect(announced.getByTestId('explanation')).toHaveAttribute('lang', 'it')
+    await expect(announced.getByRole('img')).toHaveAccessibleName(`${solutionText(session[1])}.`)
     await expect(app.id('option-0')).toHaveAttribute('lang', 'it')
   })
 }

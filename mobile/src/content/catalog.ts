@@ -1,10 +1,8 @@
 import bundled from '@/generated/catalog.json'
 import type { Grade, Topic } from '@lapis/curriculum'
+import type { GameSource } from '@lapis/rules'
 
-export interface TopicEntry extends Pick<Topic, 'id' | 'grade' | 'titleKey' | 'picture'> {
-  /** For each game that is made of items, how many each level offers. */
-  rounds: Record<'articles' | 'sort', number[]>
-}
+export type TopicEntry = GameSource & Pick<Topic, 'titleKey' | 'picture'>
 
 /** Every topic, in teaching order. Their cards and items load on demand. */
 export const TOPICS = bundled.topics as TopicEntry[]

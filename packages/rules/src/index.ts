@@ -1,5 +1,6 @@
 export * from './assessment'
 export * from './games'
+export * from './gameTopics'
 export * from './gate'
 export { missionsOn } from './missions'
 export * from './names'

@@ -1,20 +1,20 @@
+import { TOPICS } from '@/content/catalog'
 import { usePacks } from '@/content/packs'
 import { ResultFrame } from '@/features/session/ResultFrame'
 import { GoHome } from '@/features/shell/GoHome'
 import { dispatchForLearner, useLearner } from '@/stores/saved'
-import { GAMES, playedItems, suitsGame, type Game } from '@lapis/rules'
+import { GAMES, gameTopics, playedItems, suitsGame, type Game } from '@lapis/rules'
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { leaveGame } from './game'
 import { ItemGame } from './ItemGame'
 import { MemoryGame } from './MemoryGame'
-import { gameTopics } from './sources'
 
 function Round({ game, onAgain }: { game: Game; onAgain: () => void }): ReactNode {
   const { t } = useTranslation()
   const progress = useLearner('progress')
-  const [topicIds] = useState(() => gameTopics(game, progress, Math.random))
+  const [topicIds] = useState(() => gameTopics(TOPICS, game, progress, Math.random))
   const [points, setPoints] = useState(0)
   const [ended, setEnded] = useState(false)
   const packs = usePacks(topicIds)

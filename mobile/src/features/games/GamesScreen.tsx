@@ -5,12 +5,12 @@ import { Icon } from '@/components/Icon'
 import type { IconName } from '@/components/icons'
 import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
+import { TOPICS } from '@/content/catalog'
 import { useLearner, useProfile } from '@/stores/saved'
-import { GAMES, type Game } from '@lapis/rules'
+import { GAMES, gameTopics, openingTopic, type Game } from '@lapis/rules'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { gameTopics, openingTopic } from './sources'
 
 const ICONS: Record<Game, IconName> = { articles: 'link', sort: 'sort', memory: 'cards' }
 
@@ -21,14 +21,14 @@ export function GamesScreen(): ReactNode {
   return (
     <Screen cue title={t('tabs.games')}>
       {GAMES.map((game) => {
-        const topic = openingTopic(game, grade)
+        const topic = openingTopic(TOPICS, game, grade)
         return (
           <Card key={game} title={t(`games.${game}`)}>
             <View className="flex-row items-center gap-3">
               <Icon name={ICONS[game]} size="large" color="violet-deep" />
               <AppText>{t(`games.${game}.about`)}</AppText>
             </View>
-            {gameTopics(game, progress, () => 0).length > 0 ? (
+            {gameTopics(TOPICS, game, progress, () => 0).length > 0 ? (
               <Button
                 testID={`game-${game}`}
                 tone="go"

@@ -1,5 +1,5 @@
 import { Exercise } from '@/features/session/Exercise'
-import { allAnswered, dealSession, drawItems, play, pointsFor, type Move } from '@lapis/rules'
+import { allAnswered, dealSession, drawItems, play, pointsBetween, type Move } from '@lapis/rules'
 import { useState, type ReactNode } from 'react'
 import { createStore, useStore } from 'zustand'
 import { leaveGame, type GameProps } from './game'
@@ -16,9 +16,8 @@ export function ItemGame({ items, onScore, onEnd }: GameProps): ReactNode {
   const onMove = (move: Move): void => {
     const before = game.getState()
     const after = play(before, item, move)
-    const ended = after.outcomes.slice(before.outcomes.length)
     game.setState(after)
-    if (ended.length > 0) onScore(pointsFor(ended), allAnswered(after))
+    if (after.outcomes !== before.outcomes) onScore(pointsBetween(before, after), allAnswered(after))
     if (after.status === 'done') onEnd()
   }
   return <Exercise session={session} item={item} onMove={onMove} onLeave={leaveGame} />

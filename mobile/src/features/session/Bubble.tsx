@@ -1,6 +1,7 @@
 import { fontSizeOf, isCramped, lineCount, useAppearance } from '@/components/appearance'
 import { AppText } from '@/components/AppText'
 import { ItalianText } from '@/components/ItalianText'
+import { Unseen } from '@/components/Unseen'
 import { Guide } from '@/features/guide/Guide'
 import { announce } from '@/services/access'
 import { LINE_HEIGHT, sizes, spacing } from '@lapis/theme'
@@ -21,7 +22,7 @@ export function Bubble({ script, height, onAskHint }: Props): ReactNode {
   const lineWidth = look.width - sizes.guide.small * look.zoom - spacing[6]
   const fit = (lines: Line[], size: 'body' | 'label'): boolean => {
     const rows = lines.reduce(
-      (sum, line) => sum + lineCount(look, textOf(line), size, !!line.heavy, lineWidth),
+      (sum, line) => sum + (line.unseen ? 0 : lineCount(look, textOf(line), size, !!line.heavy, lineWidth)),
       0,
     )
     return rows * fontSizeOf(look, size) * LINE_HEIGHT <= height - spacing[3]
@@ -39,6 +40,7 @@ export function Bubble({ script, height, onAskHint }: Props): ReactNode {
       tap={{ label: t('session.askHint'), onPress: onAskHint }}
     >
       {lines.map((line, index) => {
+        if (line.unseen) return <Unseen key={index} italian={textOf(line)} />
         const Words = 'key' in line ? AppText : ItalianText
         return (
           <Words

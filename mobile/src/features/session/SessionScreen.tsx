@@ -1,4 +1,4 @@
-import { usePacks } from '@/content/packs'
+import { usePacks, type Pack } from '@/content/packs'
 import { AssessmentResult } from '@/features/assessment/AssessmentResult'
 import { GoHome, goHome } from '@/features/shell/GoHome'
 import { dispatch, useLearner } from '@/stores/saved'
@@ -32,8 +32,13 @@ function Playing({ session, items }: { session: Session; items: Item[] }): React
   )
 }
 
-function Checked({ session, known }: { session: Session; known: Item[] }): ReactNode {
-  const [items] = useState(() => itemsOfSession(session, known))
+function Checked({ session, packs }: { session: Session; packs: Pack[] }): ReactNode {
+  const [items] = useState(() =>
+    itemsOfSession(
+      session,
+      packs.flatMap((pack) => pack.items),
+    ),
+  )
   if (!items) return <GoHome />
   if (session.status !== 'done') return <Playing session={session} items={items} />
   return session.kind === 'topic' ? <TopicResult session={session} /> : <AssessmentResult session={session} />
@@ -44,5 +49,5 @@ export function SessionScreen(): ReactNode {
   const session = useLearner('session')
   const packs = usePacks(session?.dealt.map(({ topicId }) => topicId) ?? [])
   if (!session) return <GoHome />
-  return packs && <Checked key={session.id} session={session} known={packs.flatMap(({ items }) => items)} />
+  return packs && <Checked key={session.id} session={session} packs={packs} />
 }

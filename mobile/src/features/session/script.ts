@@ -1,12 +1,17 @@
 import { italianOf } from '@/content/packs'
 import { promptSpeech, type Item, type ItemType } from '@lapis/curriculum'
-import type { GuideState, Mood } from '@lapis/rules'
+import { solutionText, type GuideState, type Mood } from '@lapis/rules'
 import type { Tone } from '@lapis/theme'
 
 /** A line of the bubble: a translated string, or Italian that is never translated. */
-export type Line = { testID?: string; heavy?: boolean; optional?: boolean } & (
-  { key: string } | { italian: string }
-)
+export type Line = ({ key: string } | { italian: string }) & {
+  testID?: string
+  heavy?: boolean
+  /** Left out where there is no room. */
+  optional?: boolean
+  /** For a screen reader alone. */
+  unseen?: boolean
+}
 
 /** What Lapis shows and says at one moment of a session. */
 export interface Script {
@@ -44,9 +49,11 @@ export function scriptFor(guide: GuideState, item: Item): Script {
       all: [...news, ...question],
     }
   }
-  const lines = [...lead, { italian: item.explanationIt, testID: 'explanation' }]
-  const all = lines.map(spoken)
-  return { mood, tone: phase === 'right' ? 'right' : 'chosen', lines, news: all, all }
+  const explanation: Line = { italian: item.explanationIt, testID: 'explanation' }
+  const all = [...lead, explanation].map(spoken)
+  if (phase === 'right') return { mood, tone: 'right', lines: [...lead, explanation], news: all, all }
+  const answer: Line = { italian: `${solutionText(item)}.`, unseen: true }
+  return { mood, tone: 'chosen', lines: [...lead, answer, explanation], news: all, all }
 }
 
 export function demoScript(type: ItemType): Script {

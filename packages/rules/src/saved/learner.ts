@@ -1,6 +1,6 @@
 import type { Session } from '../records'
 import { allAnswered, play } from '../session/play'
-import { pointsFor } from '../session/scoring'
+import { pointsBetween } from '../session/scoring'
 import { finishSession, openDay, reward, type Turn } from './crediting'
 import { newLearner, type Learner, type LearnerEvent } from './state'
 
@@ -48,10 +48,10 @@ export function reduceLearner(learner: Learner, event: LearnerEvent, turn: Turn)
   }
 }
 
-/** The points that an event pays. An item pays in the very change that ends it, so it pays once. */
+/** The points that an event pays. */
 export function pointsEarned(before: Learner, after: Learner, event: LearnerEvent): number {
   // A total that is not a whole number would make the profile invalid, and lose all of its points.
   if (event.type === 'gameScored') return Number.isSafeInteger(event.points) ? Math.max(0, event.points) : 0
   if (event.type !== 'played' || !before.session || !after.session) return 0
-  return pointsFor(after.session.outcomes.slice(before.session.outcomes.length))
+  return pointsBetween(before.session, after.session)
 }

@@ -1,4 +1,4 @@
-import { isComplete, judge, solutionOf } from '..'
+import { isComplete, judge, solutionOf, solutionText } from '..'
 import { banana, choice, oneWord, sort, threeWords, trueFalse, twoGaps } from '../testing/content'
 
 const _ = null
@@ -46,4 +46,13 @@ test.each([
   ['a sort needs every card', sort, [0, 1, 0, _], [0, 0, 0, 0]],
 ])('to be complete, %s', (_name, item, incomplete, complete) => {
   expect([isComplete(item, incomplete), isComplete(item, complete)]).toEqual([false, true])
+})
+
+test.each([
+  [choice, 'è'],
+  [threeWords, 'Ada, pane, latte'],
+  [banana, 'BA, NA, NA'],
+  [sort, 'frutta: pera, uva. giochi: dado, palla'],
+])('solution %# is put in words', (item, text) => {
+  expect(solutionText(item)).toBe(text)
 })

@@ -50,6 +50,16 @@ export function solutionOf(item: Item): Placement {
   return placed
 }
 
+/** The right answer in words, for whoever can't see it in place. */
+export function solutionText(item: Item): string {
+  const placed = solutionOf(item)
+  const inGroup = (group: number): string =>
+    item.options.filter((_, option) => placed[option] === group).join(', ')
+  return (
+    item.groups?.map((label, group) => `${label}: ${inGroup(group)}`).join('. ') ?? answersOf(item).join(', ')
+  )
+}
+
 export function countPlaced(placed: Placement): number {
   return placed.filter((place) => place !== null).length
 }

@@ -13,9 +13,10 @@ const TALLEST = { row: 72, card: 148 }
 export function Choice({ board }: { board: Board }): ReactNode {
   const look = useAppearance()
   const { item, order, room } = board
-  const size = tileTextSize(item)
   const across = order.length === 4 ? 2 : order.length
   const pictures = Object.values(item.pictures ?? {})
+  // A letter that has a whole card to itself is larger still.
+  const size = tileTextSize(item) === 'display' && pictures.length === 0 ? 'hero' : tileTextSize(item)
   const inset = pictures.length > 0 ? TILE_INSET / 2 : TILE_INSET
   const columns = widest(look, item.options, size) + inset <= columnWidth(look, across) ? across : 1
   const rows = order.length / columns

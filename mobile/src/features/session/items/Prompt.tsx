@@ -2,7 +2,7 @@ import { isCramped, textWidth, useAppearance, type Appearance } from '@/componen
 import { ItalianText } from '@/components/ItalianText'
 import { Picture, pictureBox } from '@/components/Picture'
 import { View } from '@/components/primitives'
-import { inLanguage } from '@/services/access'
+import { Unseen } from '@/components/Unseen'
 import { GAP, promptSpeech } from '@lapis/curriculum'
 import { sizes, spacing, type TextSize } from '@lapis/theme'
 import { memo, type ReactNode } from 'react'
@@ -38,13 +38,7 @@ export function PromptRow({ board, children }: { board: Board; children: ReactNo
   const { picture } = board.item
   return (
     <View className={`items-center justify-center gap-2 ${isCramped(look) ? '' : 'flex-row'}`}>
-      <View
-        accessible
-        role="img"
-        aria-label={promptSpeech(board.item).replaceAll(GAP, ` (${t('session.gap')}) `)}
-        className="absolute inset-0"
-        {...inLanguage('it', 'ltr')}
-      />
+      <Unseen italian={promptSpeech(board.item).replaceAll(GAP, ` (${t('session.gap')}) `)} />
       {picture && <Picture picture={picture} size={pictureSize(look, board)} />}
       {children}
     </View>

@@ -1,0 +1,16 @@
+import { inLanguage } from '@/services/access'
+import type { ReactNode } from 'react'
+import { View } from './primitives'
+
+/** Italian for a screen reader alone. It lies over its parent and takes no room. */
+export function Unseen({ italian }: { italian: string }): ReactNode {
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={italian}
+      className="absolute inset-0"
+      {...inLanguage('it', 'ltr')}
+    />
+  )
+}
