@@ -26,8 +26,8 @@ body{overflow:hidden;overscroll-behavior:none;background:${colors.ground}}
 #root{display:flex}
 :where(.view){display:flex;flex-direction:column;flex-shrink:0;align-items:stretch;align-content:flex-start;position:relative;z-index:0;box-sizing:border-box;min-width:0;min-height:0;border:0 solid}
 :where(.words){position:relative;white-space:pre-wrap;overflow-wrap:break-word}
-:where(.press){margin:0;padding:0;background:none;text-align:start;cursor:pointer;touch-action:manipulation;-webkit-tap-highlight-color:transparent}
-.press:disabled{cursor:default}
+:where(.press){margin:0;padding:0;background:none;color:inherit;text-align:start;touch-action:manipulation;-webkit-tap-highlight-color:transparent}
+.press:enabled:hover{cursor:pointer}
 .press:enabled:active>.face{margin-top:${borders.edge - borders.side}px!important;border-bottom-width:${borders.side}px!important}
 :focus-visible{outline:3px solid ${colors.ink};outline-offset:1px}
 [tabindex="-1"]:focus-visible{outline:none}`,

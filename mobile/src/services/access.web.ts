@@ -1,3 +1,4 @@
+import { motion } from '@lapis/theme'
 import type { View, ViewProps } from 'react-native'
 import type * as Phone from './access'
 
@@ -9,8 +10,12 @@ export const liveRegion: ViewProps = { 'aria-live': 'polite', 'aria-atomic': tru
 
 export const announce: typeof Phone.announce = () => {}
 
+/** The next key may come at once. After a finger or a mouse, the frame that answers it goes first. */
 export function moveFocus(view: View | null): void {
-  ;(view as unknown as HTMLElement | null)?.focus({ preventScroll: true })
+  const focus = (): void => (view as unknown as HTMLElement | null)?.focus({ preventScroll: true })
+  const pressed = document.activeElement
+  if (pressed?.matches(':focus-visible')) return focus()
+  setTimeout(() => [pressed, document.body].includes(document.activeElement) && focus(), motion.lag)
 }
 
 export const setPageLanguage: typeof Phone.setPageLanguage = (lang, dir) => {

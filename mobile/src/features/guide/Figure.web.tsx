@@ -19,9 +19,12 @@ export function Figure({ mood, size, act, onMoved }: FigureProps): ReactNode {
     tracks[0]!.onfinish = () => moved()
     return () => tracks.forEach((track) => track.cancel())
   }, [mood, act])
+  // Contained and outside any flex box, he is laid out alone on each frame, without the page.
   return (
-    <div ref={holder} style={{ width: size, height: size, contain: 'strict' }}>
-      <Drawing svg={puppets.drawings[mood]} size={size} />
+    <div ref={holder}>
+      <div style={{ width: size, height: size, contain: 'strict' }}>
+        <Drawing svg={puppets.drawings[mood]} size={size} />
+      </div>
     </div>
   )
 }

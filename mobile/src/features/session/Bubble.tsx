@@ -7,7 +7,7 @@ import { announce } from '@/services/access'
 import { LINE_HEIGHT, sizes, spacing } from '@lapis/theme'
 import { useEffect, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import type { Line, Script } from './script'
+import type { Script } from './script'
 
 interface Props {
   script: Script
@@ -18,19 +18,18 @@ interface Props {
 export function Bubble({ script, height, onAskHint }: Props): ReactNode {
   const { t } = useTranslation()
   const look = useAppearance()
-  const textOf = (line: Line): string => ('key' in line ? t(line.key) : line.italian)
+  const all = script.lines.map((line) => ({ ...line, text: 'key' in line ? t(line.key) : line.italian }))
   const lineWidth = look.width - sizes.guide.small * look.zoom - spacing[6]
-  const fit = (lines: Line[], size: 'body' | 'label'): boolean => {
-    const rows = lines.reduce(
-      (sum, line) => sum + (line.unseen ? 0 : lineCount(look, textOf(line), size, !!line.heavy, lineWidth)),
-      0,
-    )
+  const fit = (lines: typeof all, size: 'body' | 'label'): boolean => {
+    const rows = lines
+      .filter((line) => !line.unseen)
+      .reduce((sum, line) => sum + lineCount(look, line.text, size, !!line.heavy, lineWidth), 0)
     return rows * fontSizeOf(look, size) * LINE_HEIGHT <= height - spacing[3]
   }
-  const needed = script.lines.filter((line) => !line.optional)
-  const lines = fit(script.lines, 'body') ? script.lines : needed
+  const needed = all.filter((line) => !line.optional)
+  const lines = needed.length < all.length && fit(all, 'body') ? all : needed
   const size = !isCramped(look) && fit(lines, 'label') ? 'label' : 'body'
-  const news = needed.map(textOf).join(' ')
+  const news = needed.map(({ text }) => text).join(' ')
   useEffect(() => announce(news), [news])
   return (
     <Guide
@@ -40,7 +39,7 @@ export function Bubble({ script, height, onAskHint }: Props): ReactNode {
       tap={{ label: t('session.askHint'), onPress: onAskHint }}
     >
       {lines.map((line, index) => {
-        if (line.unseen) return <Unseen key={index} italian={textOf(line)} />
+        if (line.unseen) return <Unseen key={index} italian={line.text} />
         const Words = 'key' in line ? AppText : ItalianText
         return (
           <Words
@@ -50,7 +49,7 @@ export function Bubble({ script, height, onAskHint }: Props): ReactNode {
             heavy={line.heavy}
             color={line.optional ? 'muted' : 'ink'}
           >
-            {textOf(line)}
+            {line.text}
           </Words>
         )
       })}

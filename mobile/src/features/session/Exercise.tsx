@@ -1,11 +1,10 @@
 import { useAppearance } from '@/components/appearance'
-import { View } from '@/components/primitives'
-import { Column, Scroll, type ScrollHandle } from '@/components/Scroll'
+import type { ScrollHandle } from '@/components/Scroll'
 import { useAutoRead } from '@/features/guide/useAutoRead'
 import { VoiceButton } from '@/features/guide/VoiceButton'
 import { dispatchForLearner, useLearner } from '@/stores/saved'
 import { useSettings } from '@/stores/settings'
-import { say } from '@/stores/voice'
+import { hush, say } from '@/stores/voice'
 import { spokenOptions, type Item } from '@lapis/curriculum'
 import {
   currentOutcome,
@@ -17,11 +16,10 @@ import {
   type Session,
 } from '@lapis/rules'
 import { spacing } from '@lapis/theme'
-import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
 import { Bubble } from './Bubble'
+import { Frame } from './Frame'
 import type { Board } from './items/board'
-import { DraggingContext, newDragging } from './items/dragging'
 import { MainButton, type MainAction } from './MainButton'
 import { demoScript, scriptFor } from './script'
 import { Stage } from './Stage'
@@ -37,12 +35,12 @@ interface Props {
   onLeave: () => void
 }
 
-/** The one frame in which every item is played: sessions, reviews, the final and the games made of items. */
+/** Plays every item: sessions, reviews, the final and the games made of items. */
 export function Exercise({ session, item, justResumed = false, onMove, onLeave }: Props): ReactNode {
-  const zones = zonesFor(useAppearance())
+  const look = useAppearance()
+  const zones = useMemo(() => zonesFor(look), [look])
   const scroll = useRef<ScrollHandle>(null)
   const listenedTo = useRef<string>(null)
-  const [dragging] = useState(newDragging)
   const [watchingAgain, setWatchingAgain] = useState(false)
   const watchAgain = useCallback(() => setWatchingAgain(true), [])
   const demoSeen = useLearner('demos').includes(item.type)
@@ -65,6 +63,8 @@ export function Exercise({ session, item, justResumed = false, onMove, onLeave }
     voice(scriptFor(guideInSession(play(session, item, { type: 'hint' }), item, false), item).news)
   }
   const pressMain = (): void => {
+    // Stopped here, the voice and the move are drawn in one pass.
+    hush()
     if (action !== 'skipDemo') return onMove({ type: action })
     setWatchingAgain(false)
     dispatchForLearner({ type: 'demoSeen', itemType: item.type })
@@ -85,38 +85,30 @@ export function Exercise({ session, item, justResumed = false, onMove, onLeave }
   }
 
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <View className="justify-center" style={{ height: zones.top }}>
-        <Column className="flex-row items-center gap-2">
-          <TopBar
-            inGame={session.kind === 'game'}
-            index={index}
-            done={session.outcomes.length}
-            total={dealt.length}
-            onLeave={onLeave}
-            onWatch={watchAgain}
-          />
-          <VoiceButton texts={script.all} onListen={() => (listenedTo.current = item.id)} />
-        </Column>
-      </View>
-      <Scroll ref={scroll} cue>
-        <View testID="zone-instruction" className="pb-1" style={{ minHeight: zones.instruction }}>
-          <Bubble script={script} height={zones.instruction - spacing[1]} onAskHint={askHint} />
-        </View>
-        <DraggingContext value={dragging}>
-          <Stage board={board} moment={moment} />
-        </DraggingContext>
-      </Scroll>
-      <View className="justify-center" style={{ minHeight: zones.button }}>
-        <Column>
-          <MainButton
-            action={action}
-            ready={action !== 'check' || isComplete(item, placed)}
-            moment={moment}
-            onPress={pressMain}
-          />
-        </Column>
-      </View>
-    </GestureHandlerRootView>
+    <Frame
+      zones={zones}
+      scrollRef={scroll}
+      bar={
+        <TopBar
+          inGame={session.kind === 'game'}
+          index={index}
+          done={session.outcomes.length}
+          total={dealt.length}
+          onLeave={onLeave}
+          onWatch={watchAgain}
+        />
+      }
+      speaker={<VoiceButton texts={script.all} onListen={() => (listenedTo.current = item.id)} />}
+      bubble={<Bubble script={script} height={zones.instruction - spacing[1]} onAskHint={askHint} />}
+      stage={<Stage board={board} moment={moment} />}
+      button={
+        <MainButton
+          action={action}
+          ready={action !== 'check' || isComplete(item, placed)}
+          moment={moment}
+          onPress={pressMain}
+        />
+      }
+    />
   )
 }

@@ -5,7 +5,7 @@ import type { ViewStyle } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { Carrier } from './Carrier'
 import { Drag, type DragHandlers } from './drag'
-import { DraggingContext } from './dragging'
+import { DraggingContext, useDragging } from './dragging'
 
 interface Props extends DragHandlers {
   enabled: boolean
@@ -32,19 +32,28 @@ const Grip = memo(function Grip(props: { drag: Drag; enabled: boolean; sidewaysO
   )
 })
 
+/** The place that a tile keeps in the layout, which lies above the others while the tile travels. */
+function Seat({ drag, style, children }: { drag: Drag; style?: ViewStyle; children: ReactNode }): ReactNode {
+  const { sitOn } = drag
+  const lifted = useDragging((dragging) => dragging.lifted === drag)
+  return (
+    <View ref={sitOn} collapsable={false} style={{ maxWidth: '100%', zIndex: lifted ? 2 : 1, ...style }}>
+      {children}
+    </View>
+  )
+}
+
 export function Draggable({ enabled, sidewaysOnly = false, style, children, ...handlers }: Props): ReactNode {
   const dragging = useContext(DraggingContext)
-  const [lifted, setLifted] = useState(false)
-  const [drag] = useState(() => new Drag(dragging, setLifted))
-  const { sitOn, press } = drag
+  const [drag] = useState(() => new Drag(dragging))
   // The verdict doesn't wait for the gesture to be switched off: the rules refuse a late drop anyway.
   const listening = useLagging(enabled)
   useLayoutEffect(() => drag.reportTo(handlers))
   return (
-    <View ref={sitOn} collapsable={false} style={{ maxWidth: '100%', zIndex: lifted ? 2 : 1, ...style }}>
-      <CargoContext value={children(press)}>
+    <Seat drag={drag} style={style}>
+      <CargoContext value={children(drag.press)}>
         <Grip drag={drag} enabled={listening} sidewaysOnly={sidewaysOnly} />
       </CargoContext>
-    </View>
+    </Seat>
   )
 }

@@ -5,8 +5,8 @@ import { View } from '@/components/primitives'
 import { Unseen } from '@/components/Unseen'
 import { GAP, promptSpeech } from '@lapis/curriculum'
 import { sizes, spacing, type TextSize } from '@lapis/theme'
+import { t } from 'i18next'
 import { memo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { Board } from './board'
 
 const PADDING = spacing[2]
@@ -33,7 +33,6 @@ export function promptSize(
 
 /** The item's picture beside its words. A screen reader hears what the voice says, in one piece. */
 export function PromptRow({ board, children }: { board: Board; children: ReactNode }): ReactNode {
-  const { t } = useTranslation()
   const look = useAppearance()
   const { picture } = board.item
   return (

@@ -3,8 +3,8 @@ import { ItalianText } from '@/components/ItalianText'
 import { View } from '@/components/primitives'
 import { Tappable } from '@/components/Tappable'
 import { sizes, type TextSize } from '@lapis/theme'
+import { t } from 'i18next'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { isLocked, partId, type Board } from './board'
 import { Draggable } from './Draggable'
 import { useDragging, useDropTarget } from './dragging'
@@ -29,7 +29,6 @@ export function slotWidth(look: Appearance, { item }: Board, size: TextSize): nu
 
 /** A gap or a syllable's place. It is as wide as the widest tile, so it neither moves the text nor gives the answer away. */
 export function Slot({ board, slot, size, height }: Props): ReactNode {
-  const { t } = useTranslation()
   const look = useAppearance()
   const [target, hovered] = useDropTarget(slot)
   const lifted = useDragging(({ liftedSlot }) => liftedSlot === slot)

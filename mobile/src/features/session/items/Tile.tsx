@@ -6,8 +6,8 @@ import { Picture } from '@/components/Picture'
 import { View } from '@/components/primitives'
 import { Tappable, type TappableProps } from '@/components/Tappable'
 import { colors, sizes, tones, type ColorName, type TextSize, type Tone } from '@lapis/theme'
+import { t } from 'i18next'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { isLocked, partId, type Board } from './board'
 import { Hand } from './Hand'
 
@@ -61,7 +61,6 @@ export function Tile({
   children,
   ...props
 }: Props): ReactNode {
-  const { t } = useTranslation()
   const { zoom } = useAppearance()
   const text = board.item.options[option]!
   const picture = board.item.pictures?.[text]

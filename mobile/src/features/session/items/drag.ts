@@ -35,10 +35,7 @@ export class Drag {
   private startInWindow = NOWHERE
   private busyUntil = 0
 
-  constructor(
-    private readonly dragging: DraggingStore,
-    private readonly setLifted: (lifted: boolean) => void,
-  ) {}
+  constructor(private readonly dragging: DraggingStore) {}
 
   readonly sitOn = (seat: View | null): void => void (this.seat = seat)
 
@@ -86,23 +83,22 @@ export class Drag {
 
   private readonly lift = (): void => {
     this.busyUntil = Infinity
-    this.setLifted(true)
-    this.dragging.setState({ liftedSlot: this.handlers?.fromSlot ?? null })
+    this.dragging.setState({ lifted: this, liftedSlot: this.handlers?.fromSlot ?? null })
     this.handlers?.onLift()
   }
 
   private readonly follow = (finger: Finger): void => {
     const travel = this.travel(finger)
     this.carrier?.moveTo(travel)
-    this.dragging.setState({ hovered: this.placeAfter(travel) })
+    const hovered = this.placeAfter(travel)
+    if (hovered !== this.dragging.getState().hovered) this.dragging.setState({ hovered })
   }
 
   /** The finger was not released when the system took the gesture away. */
   private readonly end = (finger: Finger, released: boolean): void => {
     this.busyUntil = Date.now() + CLICK_MS
     this.carrier?.moveTo(NOWHERE)
-    this.setLifted(false)
-    this.dragging.setState({ hovered: null, liftedSlot: null })
+    this.dragging.setState({ hovered: null, lifted: null, liftedSlot: null })
     if (!released) return
     const travel = this.travel(finger)
     if (Math.hypot(travel.x, travel.y) < WOBBLE) this.handlers?.onTap()

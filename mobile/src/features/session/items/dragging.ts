@@ -16,6 +16,8 @@ interface Dragging {
   /** The views that take a drop, by slot or group. */
   targets: Map<number, View>
   hovered: number | null
+  /** The drag that is under way. */
+  lifted: object | null
   /** The slot whose tile is being dragged, which must then lie above the other zones. */
   liftedSlot: number | null
 }
@@ -23,7 +25,7 @@ interface Dragging {
 export type DraggingStore = StoreApi<Dragging>
 
 export function newDragging(): DraggingStore {
-  return createStore<Dragging>(() => ({ targets: new Map(), hovered: null, liftedSlot: null }))
+  return createStore<Dragging>(() => ({ targets: new Map(), hovered: null, lifted: null, liftedSlot: null }))
 }
 
 export const DraggingContext = createContext(newDragging())
