@@ -7,7 +7,7 @@ import { fromRoot, fromTool } from './paths'
 import { clipsToMake, compareClips, fingerprint, type Manifest } from './plan'
 import { pronounce } from './pronounce'
 import settings from './settings.json'
-import { takeFor } from './takes'
+import { takeOf, type Take } from './takes'
 import { spokenTexts } from './texts'
 import { runWorkers, workerCount } from './workers'
 
@@ -15,22 +15,17 @@ const MANIFEST = fromTool('manifest.json')
 const RECORDINGS = fromTool('recordings')
 
 type Clip = { text: string; file: string; fingerprint: string } & (
-  { sentences: string[]; take: number } | { recording: string }
+  { sentences: Take[] } | { recording: string }
 )
 
 function describeClips(texts: string[]): Clip[] {
   const recordings = existsSync(RECORDINGS) ? readdirSync(RECORDINGS) : []
-  return [...pronounce(texts)].map(([text, sentences]) => {
+  return [...pronounce(texts)].map(([text, phonemes]) => {
     const clip = { text, file: fromRoot(clipFile(text)) }
     const recorded = recordings.find((file) => path.parse(file).name === clipName(text))
     if (!recorded) {
-      const take = takeFor(sentences)
-      return {
-        ...clip,
-        sentences,
-        take,
-        fingerprint: fingerprint(JSON.stringify([settings, sentences, take])),
-      }
+      const sentences = phonemes.map(takeOf)
+      return { ...clip, sentences, fingerprint: fingerprint(JSON.stringify([settings, sentences])) }
     }
     const recording = path.join(RECORDINGS, recorded)
     return { ...clip, recording, fingerprint: fingerprint(JSON.stringify(settings), readFileSync(recording)) }
@@ -55,7 +50,7 @@ async function build(texts: string[], workers: number): Promise<void> {
 
   for (const file of orphans) rmSync(fromRoot(file))
   saveManifest()
-  await runWorkers('speak', workers, jobs, (clip) => {
+  await runWorkers(['speak'], workers, jobs, (clip) => {
     manifest[clipName(clip.text)] = clip.fingerprint
     saveManifest()
   })

@@ -96,7 +96,7 @@ mele: méle
 meli: méli
 melo: mélo
 mostrano: móstrano
-nono: nòno
+nomi: nómi
 offre: òffre
 offri: òffri
 ottima: òttima
@@ -165,8 +165,7 @@ volo: vólo
 cioè: /ʧoˈɛ/
 stasera: /stasˈera/
 legge: /lˈɛʤːe/
-gli: /ʎˈi/
-glia: /ʎˈa/
+glia: /ʎʎjˈa/
 ko: /kˈo/
 mei: /mˈɛi/
 benzinaio: /benʣinˈajo/
@@ -193,6 +192,18 @@ qualsiasi: /kwalsˈiasi/
 affettuoso: /affetːuˈozo/
 po: /pˈɔ/
 leggi: /lˈɛʤːi/
+acquazzone: /akːwaʦːʦˈone/
+ruggisce: /ruʤːʤˈiʃe/
+scatola: /skˈɑtola/
+scatole: /skˈɑtole/
+
+# Words that a double would change. A star in place of ˈ holds the stressed vowel.
+cappelli: /kapːpˈɛlli/
+nono: /n*ɔno/
+note: /n*ɔte/
+pala: /p*ala/
+sete: /s*ete/
+tori: /t*ɔri/
 
 # Words with two readings
 botte: bótte

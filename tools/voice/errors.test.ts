@@ -1,4 +1,4 @@
-import { spokenWords, wordErrors } from './errors'
+import { shareOut, spokenWords, wordErrors } from './errors'
 
 test.each([
   ["L'APE È QUI.", "l'ape e qui", 0],
@@ -9,4 +9,15 @@ test.each([
   ['Due parole', '', 2],
 ])('%j heard as %j has %i errors', (text, heard, count) => {
   expect(wordErrors(spokenWords(text), spokenWords(heard))).toBe(count)
+})
+
+test.each([
+  ['rana il gatto dorme sole', ['rana', 'il gatto dorme', 'sole']],
+  ['lana il gato dorme sale', ['lana', 'il gato dorme', 'sale']],
+  ['rana sole', ['rana', '', 'sole']],
+  ['la rana il gatto dorme sole sole', ['la rana', 'il gatto dorme sole', 'sole']],
+  ['', ['', '', '']],
+])('the transcript %j is shared out among its texts', (heard, parts) => {
+  const texts = ['Rana.', 'Il gatto dorme.', 'SOLE'].map(spokenWords)
+  expect(shareOut(texts, spokenWords(heard)).map((words) => words.join(' '))).toEqual(parts)
 })

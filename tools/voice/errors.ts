@@ -10,16 +10,32 @@ export function spokenWords(text: string): string[] {
     .filter((word) => word !== '' && !isMark(word))
 }
 
-/** The fewest words to change, add or drop to turn what was expected into what was heard. */
-export function wordErrors(expected: string[], heard: string[]): number {
-  let costs = Array.from({ length: heard.length + 1 }, (_, index) => index)
+/** Row i, column j: the fewest edits that turn the first i expected words into the first j heard. */
+function editCosts(expected: string[], heard: string[]): number[][] {
+  const rows = [Array.from({ length: heard.length + 1 }, (_, index) => index)]
   expected.forEach((word, row) => {
     const next = [row + 1]
     heard.forEach((other, column) => {
-      const [diagonal = 0, above = 0] = costs.slice(column)
+      const [diagonal = 0, above = 0] = rows[row]?.slice(column, column + 2) ?? []
       next.push(Math.min(diagonal + (word === other ? 0 : 1), above + 1, (next[column] ?? 0) + 1))
     })
-    costs = next
+    rows.push(next)
   })
-  return costs.at(-1) ?? 0
+  return rows
+}
+
+/** The fewest words to change, add or drop to turn what was expected into what was heard. */
+export function wordErrors(expected: string[], heard: string[]): number {
+  return editCosts(expected, heard).at(-1)?.at(-1) ?? 0
+}
+
+/** Cuts one transcript of several texts into a part for each, so that their errors add up to the fewest. */
+export function shareOut(texts: string[][], heard: string[]): string[][] {
+  const [first = [], ...rest] = texts
+  if (rest.length === 0) return [heard]
+  const before = editCosts(first, heard).at(-1) ?? []
+  const after = editCosts(rest.flat().reverse(), [...heard].reverse()).at(-1) ?? []
+  const totals = before.map((cost, cut) => cost + (after[heard.length - cut] ?? 0))
+  const cut = totals.lastIndexOf(Math.min(...totals))
+  return [heard.slice(0, cut), ...shareOut(rest, heard.slice(cut))]
 }

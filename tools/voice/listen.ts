@@ -1,10 +1,11 @@
 import { promptSpeech, spokenOptions } from '../../packages/curriculum/src'
 import { loadCurriculum } from '../../packages/curriculum/src/load'
-import { spokenWords, wordErrors } from './errors'
+import { shareOut, spokenWords, wordErrors } from './errors'
 import { runWorkers } from './workers'
 
-/** Tells Whisper to expect one Italian word. No picture shows either of these. */
-export const WORD_PROMPT = 'Pazienza. Domenica.'
+/** The sizes of Whisper that set-up prepares. The judge never chooses a take. */
+export const RECOGNISERS = { judge: 'large-v3-turbo', chooser: 'medium', weakest: 'small' }
+const CLIPS_PER_JOB = 30
 
 export interface Hearing {
   text: string
@@ -22,23 +23,23 @@ export function pictureWords(): string[] {
   return [...new Map(words.map((text) => [spokenWords(text).join(), text])).values()]
 }
 
-/** Transcribes each clip quickly, and again with Whisper's full window if that differs from the text. */
+/** Plays the clips to Whisper in a row, and finds each one's part of the transcript. */
 export async function transcribe(
   clips: { text: string; file: string }[],
-  prompt: string,
+  recogniser: string,
   workers: number,
 ): Promise<Hearing[]> {
-  const hearings = new Map<string, Hearing>()
-  for (const quick of [true, false]) {
-    const jobs = clips.filter(({ text }) => hearings.get(text)?.errors !== 0)
-    await runWorkers(
-      'hear',
-      workers,
-      jobs.map((clip) => ({ ...clip, prompt, quick })),
-      ({ text }, heard) => {
-        hearings.set(text, { text, heard, errors: wordErrors(spokenWords(text), spokenWords(heard)) })
-      },
-    )
-  }
-  return [...hearings.values()]
+  const jobs = Array.from({ length: Math.ceil(clips.length / CLIPS_PER_JOB) }, (_, index) => {
+    const batch = clips.slice(index * CLIPS_PER_JOB, (index + 1) * CLIPS_PER_JOB)
+    return { texts: batch.map(({ text }) => text), files: batch.map(({ file }) => file) }
+  })
+  const hearings: Hearing[] = []
+  await runWorkers(['hear', recogniser], workers, jobs, ({ texts }, windows: string[]) => {
+    const shares = shareOut(texts.map(spokenWords), windows.flatMap(spokenWords))
+    texts.forEach((text, index) => {
+      const heard = shares[index] ?? []
+      hearings.push({ text, heard: heard.join(' '), errors: wordErrors(spokenWords(text), heard) })
+    })
+  })
+  return hearings
 }

@@ -20,11 +20,29 @@ describe('corrections', () => {
 })
 
 describe('phonemes', () => {
-  const ipa = { la: 'lˈaː', pizza: 'pˈit^sːa', cé: 't^ʃˈe', ragno: 'rˈaɲo', oggi: 'ˈɔd^ʒːɪ' }
+  const ipa = {
+    la: 'lˈaː',
+    pizza: 'pˈit^sːa',
+    cé: 't^ʃˈe',
+    ragno: 'rˈaɲo',
+    sci: 'ʃˈi',
+    pesci: 'pˈeʃɪ',
+    gli: 'ʎˈɪ',
+    fogli: 'fˈɔʎɪ',
+    oggi: 'ˈɔd^ʒːɪ',
+  }
   const lookup = (word) => ipa[word]
 
   test("they use Kokoro's symbols", () => {
     expect(toPhonemes('oggi , pizza | ragno .', lookup)).toBe('ˈɔʤːi, pˈiʦːa| rˈaɲɲo.')
+  })
+
+  test('GLI is long and ends in a glide, also in the article', () => {
+    expect(toPhonemes('fogli , gli .', lookup)).toBe('fˈɔʎʎji, ʎʎjˈi.')
+  })
+
+  test('SC is doubled only at the start of a word', () => {
+    expect(toPhonemes('sci , pesci .', lookup)).toBe('ʃʃˈi, pˈeʃi.')
   })
 
   test('an article is stressed only before a pause', () => {

@@ -25,11 +25,12 @@ const KOKORO_SYMBOLS: [RegExp, string][] = [
   [/uˈ[oɔ]/g, 'wˈɔ'],
   [/(?<=[aeiouɛɔ])i(?=ˈ?[aeoɛɔ])/g, 'j'],
   [/(?<!ˈ)u(?=o)/g, 'w'],
-  // Between vowels, these two are always long in Italian.
-  [/(?<=[aeiouɛɔ])([ʎɲ])(?=ˈ?[aeiouɛɔ])/g, '$1$1'],
-  // The voice turns ʎ into the sound of "gi". This is the nearest that it says reliably.
-  [/ʎʎ/g, 'llj'],
-  [/ʎ/g, 'lj'],
+  // Between vowels, GN is always long in Italian.
+  [/(?<=[aeiouɛɔ])ɲ(?=ˈ?[aeiouɛɔ])/g, 'ɲɲ'],
+  // GLI is heard as L unless it is long and ends in a glide.
+  [/ʎ+/g, 'ʎʎj'],
+  // A short SC at the start of a word is heard as a soft C.
+  [/^ʃ/g, 'ʃʃ'],
 ]
 
 const toKokoro = (ipa: string): string =>

@@ -2,11 +2,11 @@ import { mkdirSync } from 'node:fs'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
 import { clipName } from '../../packages/curriculum/src'
-import { pictureWords, transcribe, WORD_PROMPT } from './listen'
+import { pictureWords, RECOGNISERS, transcribe } from './listen'
 import { fromRoot } from './paths'
 import { pronounce } from './pronounce'
 import settings from './settings.json'
-import { saveTake, takeFor } from './takes'
+import { saveTake, takeOf, type Take } from './takes'
 import { runWorkers, workerCount } from './workers'
 
 const FOLDER = fromRoot('.cache/voice/takes')
@@ -17,16 +17,15 @@ async function retake(words: string[], workers: number): Promise<void> {
   const takeCount = settings.speech.leadIns.length
   let unclear = [...pronounce(words)]
   for (let round = 0; round < takeCount; round += 1) {
-    const jobs = unclear.map(([text, sentences]) => ({
+    const jobs = unclear.map(([text, phonemes]) => ({
       text,
-      sentences,
-      take: (takeFor(sentences) + round) % takeCount,
+      sentences: phonemes.map(takeOf).map(([said, leadIn]): Take => [said, (leadIn + round) % takeCount]),
       file: path.join(FOLDER, `${clipName(text)}.mp3`),
     }))
-    await runWorkers('speak', workers, jobs)
-    const hearings = await transcribe(jobs, WORD_PROMPT, workers)
+    await runWorkers(['speak'], workers, jobs)
+    const hearings = await transcribe(jobs, RECOGNISERS.chooser, workers)
     const clear = new Set(hearings.filter(({ errors }) => errors === 0).map(({ text }) => text))
-    for (const { text, sentences, take } of jobs) if (round > 0 && clear.has(text)) saveTake(sentences, take)
+    for (const { text, sentences } of jobs) if (round > 0 && clear.has(text)) sentences.forEach(saveTake)
     unclear = unclear.filter(([text]) => !clear.has(text))
     console.log(`After take ${round + 1}: ${unclear.length} of ${words.length} words are misheard.`)
   }

@@ -2,12 +2,14 @@ import { writeFileSync } from 'node:fs'
 import { fromTool } from './paths'
 import saved from './takes.json'
 
-/** A word's phonemes → which of the lead-ins in settings.json it is said after, where not the first. */
+/** A sentence's phonemes, and which of the lead-ins in settings.json it is said after if it is short. */
+export type Take = [phonemes: string, leadIn: number]
+
 const takes: Record<string, number> = saved
 
-export const takeFor = (sentences: string[]): number => takes[sentences.join(' ')] ?? 0
+export const takeOf = (phonemes: string): Take => [phonemes, takes[phonemes] ?? 0]
 
-export function saveTake(sentences: string[], take: number): void {
-  takes[sentences.join(' ')] = take
+export function saveTake([phonemes, leadIn]: Take): void {
+  takes[phonemes] = leadIn
   writeFileSync(fromTool('takes.json'), `${JSON.stringify(takes, null, 2)}\n`)
 }

@@ -4,6 +4,7 @@ import { createInterface } from 'node:readline'
 import { fromRoot, fromTool } from './paths'
 
 const PYTHON = fromRoot('.cache/voice/python/bin/python')
+const PROGRESS_LINES = 200
 
 export function workerCount(option: string | undefined): number {
   const count = Number(option ?? availableParallelism())
@@ -12,18 +13,18 @@ export function workerCount(option: string | undefined): number {
 }
 
 /** Shares jobs among single-threaded Python workers, which answer each line of JSON with another. */
-export async function runWorkers<Job>(
-  worker: 'speak' | 'hear',
+export async function runWorkers<Job, Answer>(
+  [worker, ...options]: ['speak'] | ['hear', string],
   count: number,
   jobs: Job[],
-  onAnswer?: (job: Job, answer: string) => void,
+  onAnswer?: (job: Job, answer: Answer) => void,
 ): Promise<void> {
   const waiting = [...jobs]
   const started = Date.now()
   let done = 0
 
   async function work(): Promise<void> {
-    const child = spawn(PYTHON, [fromTool('engine', `${worker}.py`)], {
+    const child = spawn(PYTHON, [fromTool('engine', `${worker}.py`), ...options], {
       stdio: ['pipe', 'pipe', 'inherit'],
       env: { ...process.env, OMP_NUM_THREADS: '1', OPENBLAS_NUM_THREADS: '1', PYTHONUTF8: '1' },
     })
@@ -37,7 +38,7 @@ export async function runWorkers<Job>(
       if (answer.done) throw new Error(`${worker}.py stopped at ${JSON.stringify(job)}`)
       onAnswer?.(job, JSON.parse(answer.value))
       done += 1
-      if (done % 25 === 0 || done === jobs.length) {
+      if (done % Math.ceil(jobs.length / PROGRESS_LINES) === 0 || done === jobs.length) {
         const minutes = (((Date.now() - started) / done) * (jobs.length - done)) / 60_000
         console.error(`${done}/${jobs.length}, about ${Math.ceil(minutes)} min left`)
       }

@@ -13,7 +13,7 @@ SPEECH = SETTINGS["speech"]
 
 
 @cache
-def _vocabulary() -> dict[str, int]:
+def vocabulary() -> dict[str, int]:
     return json.loads((CACHE / "tokenizer.json").read_text("utf8"))["model"]["vocab"]
 
 
@@ -28,5 +28,5 @@ def _styles() -> np.ndarray:
 
 def model_inputs(phonemes: str) -> list[np.ndarray]:
     """The tokens, with a boundary token at each end, and the style."""
-    tokens = [0, *(_vocabulary()[phoneme] for phoneme in phonemes), 0]
+    tokens = [0, *(vocabulary()[phoneme] for phoneme in phonemes), 0]
     return [np.array([tokens]), _styles()[len(phonemes) - 1]]

@@ -15,8 +15,11 @@ FRAME = 300
 SILENT_ENERGY = -9.2
 SILENT_PITCH = 2
 FADE_STEPS = 5
-LONG_SOUND = "(?<=ˈ)[aeiouɛɔ](?=[^aeiouɛɔSʃʦʣ][aeiou])|[Sʃ]|ll|mm|nn|ff|vv|rɾ|.ː"
+LONG_SOUND = "(?<=[ˈ*])[aeiouɛɔ](?=[^aeiouɛɔSʃʦʣ][aeiou])|[Sʃ]|ll|mm|nn|ff|vv|rɾ|.ː"
 WORD_PHONEMES = 14
+# A lone word holds its long vowel, its double S, or its only sound. Any vowel after a star is held.
+HELD_IN_WORD = "(?<=ˈ)[aeiouɛɔ](?=[^aeiouɛɔSʃʦʣ][aeiou])|S|(?<= ˈ).(?=\\.$)"
+HOLD = 1.4
 # Frames that the vocoder is given before the first phoneme, and from the start of the last one.
 MARGIN_BEFORE, MARGIN_AFTER = 8, 26
 # Every length of sentence compiles its own kernels, and keeping them all takes gigabytes.
@@ -46,11 +49,20 @@ def slow_down(curves: np.ndarray, frames: np.ndarray) -> np.ndarray:
     return curves[..., before] * (1 - share) + curves[..., before + 1] * share
 
 
+def frames_to_say(first: int, last: int, held: list[slice]) -> np.ndarray:
+    """The moments of the decoder's output that the vocoder is given, closer together where a sound is held."""
+    lengths = np.full(last, SPEECH["slowdown"])
+    for sound in held:
+        lengths[sound] = SPEECH["slowdown"] * HOLD
+    clock = np.concatenate([[0], np.cumsum(lengths[first:])])
+    return np.interp(np.arange(clock[-1]), clock, np.arange(first, last + 1))
+
+
 def say(sentence: str, take: int) -> np.ndarray:
     """A short sentence alone gets English vowels, so it is said after a lead-in that is cut off."""
     lead_in = f"{SPEECH['leadIns'][take]} " if len(sentence) < SPEECH["leadInBelow"] else ""
     phonemes = lead_in + sentence
-    tokens, style = model_inputs(phonemes.replace("|", ","))
+    tokens, style = model_inputs(phonemes.replace("|", ",").replace("*", "ˈ"))
     marks = token_positions("[|,:…] ", phonemes)
 
     [steps], context = timing([tokens, style, np.ones(1, np.float32)]).to_tuple()
@@ -59,7 +71,9 @@ def say(sentence: str, take: int) -> np.ndarray:
         steps[double - 1] += 1
     for double in token_positions("ː", phonemes):
         steps[double - 2 : double] += 1
+    held = token_positions(r"(?<=\*).", phonemes)
     if len(sentence) < WORD_PHONEMES:
+        held += token_positions(HELD_IN_WORD, phonemes)
         # A lone word has no context to tell "ala" from "alla", so its long sounds are longer still.
         for long in token_positions(LONG_SOUND, phonemes):
             steps[long - 1] += long > len(lead_in)
@@ -78,8 +92,10 @@ def say(sentence: str, take: int) -> np.ndarray:
 
     first = starts[len(lead_in)] - MARGIN_BEFORE if lead_in else max(0, starts[1] - 2 * MARGIN_BEFORE)
     last = min(starts[len(phonemes) - 1] + MARGIN_AFTER, len(pitch) - 2)
-    frames = np.arange(first, last, 1 / SPEECH["slowdown"])
+    frames = frames_to_say(first, last, [slice(starts[token - 1], starts[token]) for token in held])
     sound = vocoder([style, pitch[np.round(frames).astype(int)][None, None], slow_down(features, frames)])[0].ravel()
+    # The vocoder clicks as it starts and stops.
+    sound[:FRAME] = sound[-FRAME:] = 0
 
     for mark in reversed([mark for mark in marks if mark > len(lead_in)]):
         middle = np.searchsorted(frames, starts[mark + 1] - 3) * FRAME

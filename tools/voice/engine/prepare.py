@@ -9,7 +9,7 @@ import nncf
 import numpy as np
 import openvino as ov
 import openvino.opset13 as op
-from cache import CACHE, SPEECH, model_inputs
+from cache import CACHE, SPEECH, model_inputs, vocabulary
 from ctranslate2.converters import TransformersConverter
 from huggingface_hub import hf_hub_download
 
@@ -25,6 +25,9 @@ CALIBRATION = [
     "pˈeʃe.",
     "kˈa.",
 ]
+# Kokoro says ʎ as "gi". This is L, moved towards the palate as ɲ is from N.
+GLI = {"l": 0.8, "j": 0.5, "ɲ": 0.7, "n": -0.7, "ʎ": 0.4}
+RECOGNISERS = ["small", "medium", "large-v3-turbo"]
 
 
 def fetch_voices() -> None:
@@ -75,6 +78,35 @@ def replace_upsamplers(model: ov.Model) -> None:
     model.validate_nodes_and_infer_types()
 
 
+def teach_gli(model: ov.Model) -> None:
+    """Replaces the embedding of ʎ that the decoder reads with a mix of other phonemes."""
+    [node] = [node for node in model.get_ops() if node.get_friendly_name() == "encoder.text_encoder.embedding.weight"]
+    embeddings = node.get_data().copy()
+    embeddings[vocabulary()["ʎ"]] = sum(share * embeddings[vocabulary()[sound]] for sound, share in GLI.items())
+    node.output(0).replace(op.constant(embeddings).output(0))
+
+
+def sample(phonemes: str) -> dict[str, np.ndarray]:
+    return dict(zip(["input_ids", "style", "speed"], [*model_inputs(phonemes), np.ones(1, np.float32)]))
+
+
+def freeze_vocoder_statistics(model: ov.Model) -> None:
+    """The vocoder normalises over all that it says, which bends the vowels of a lone word and adds clicks.
+
+    It is given the means and variances of whole sentences instead.
+    """
+    means = [
+        node.output(0)
+        for node in model.get_ops()
+        if node.get_type_name() == "ReduceMean" and "/generator/" in node.get_friendly_name()
+    ]
+    measure = ov.Core().compile_model(ov.Model(means, model.get_parameters()), "CPU")
+    runs = [measure(sample(phonemes)).to_tuple() for phonemes in CALIBRATION if " " in phonemes]
+    for mean, values in zip(means, zip(*runs)):
+        mean.replace(op.constant(np.mean(values, axis=0)).output(0))
+    model.validate_nodes_and_infer_types()
+
+
 def quantise_vocoder(model: ov.Model) -> ov.Model:
     """Only the residual convolutions become int8: they are half of the work."""
     nodes = model.get_ops()
@@ -87,10 +119,7 @@ def quantise_vocoder(model: ov.Model) -> ov.Model:
         ],
         validate=False,
     )
-    samples = [
-        dict(zip(["input_ids", "style", "speed"], [*model_inputs(phonemes), np.ones(1, np.float32)]))
-        for phonemes in CALIBRATION
-    ]
+    samples = [sample(phonemes) for phonemes in CALIBRATION]
     return nncf.quantize(
         model,
         nncf.Dataset(samples),
@@ -136,7 +165,10 @@ if __name__ == "__main__":
     kokoro = ov.Core().read_model(hf_hub_download(KOKORO, "onnx/model.onnx"))
     replace_squared_sines(kokoro)
     replace_upsamplers(kokoro)
+    freeze_vocoder_statistics(kokoro)
+    teach_gli(kokoro)
     save_stages(quantise_vocoder(kokoro))
-    TransformersConverter("openai/whisper-small", copy_files=["tokenizer.json"]).convert(
-        str(CACHE / "whisper"), quantization="int8", force=True
-    )
+    for size in RECOGNISERS:
+        TransformersConverter(f"openai/whisper-{size}", copy_files=["tokenizer.json"]).convert(
+            str(CACHE / f"whisper-{size}"), quantization="int8", force=True
+        )

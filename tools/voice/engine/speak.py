@@ -1,4 +1,4 @@
-"""Worker: reads one job a line, {file, sentences, take} or {file, recording}, and writes its clip."""
+"""Worker: reads one job a line, {file, sentences: [[phonemes, take]]} or {file, recording}, and writes its clip."""
 
 import hashlib
 import json
@@ -34,16 +34,17 @@ def cached_sentence(sentence: str, take: int) -> np.ndarray:
     key = json.dumps([sentence, take, SETTINGS["speech"]]).encode()
     file = SENTENCES / f"{hashlib.sha256(key).hexdigest()}.npy"
     if not file.exists():
+        sound = trim(say(sentence, take)).astype(np.float16)
         with DRAFT.open("wb") as draft:
-            np.save(draft, trim(say(sentence, take)).astype(np.float16))
+            np.save(draft, sound)
         DRAFT.replace(file)
     return np.load(file).astype(np.float32)
 
 
-def synthesise(sentences: list[str], take: int) -> np.ndarray:
+def synthesise(sentences: list[tuple[str, int]]) -> np.ndarray:
     """A sentence that is only a mark, as for a gap at the start, is only its pause."""
     parts = []
-    for sentence in sentences:
+    for sentence, take in sentences:
         parts += [cached_sentence(sentence, take)] if len(sentence) > 1 else []
         parts.append(pause(sentence[-1]))
     return signal.lfilter(*signal.iirnotch(VOCODER_WHISTLE_HZ, 40, RATE), np.concatenate(parts[:-1]))
@@ -62,7 +63,7 @@ def level(sound: np.ndarray) -> np.ndarray:
 SENTENCES.mkdir(exist_ok=True)
 for line in sys.stdin:
     job = json.loads(line)
-    clip = read_recording(job["recording"]) if "recording" in job else synthesise(job["sentences"], job["take"])
+    clip = read_recording(job["recording"]) if "recording" in job else synthesise(job["sentences"])
     soundfile.write(
         DRAFT,
         signal.resample_poly(level(clip), SETTINGS["mp3Rate"], RATE),
