@@ -19,7 +19,7 @@ async function survey() {
   ]
   for (
     const deadline = Date.now() + 15000;
-    !document.querySelector('main :is(button, [role=heading])') && Date.now() < deadline;
+    !document.querySelector('[role=main] :is(button, [role=heading])') && Date.now() < deadline;
   ) {
     await new Promise((resolve) => setTimeout(resolve, 10))
   }
