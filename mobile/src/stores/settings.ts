@@ -1,7 +1,6 @@
 import { pickLanguage } from '@/i18n/languages'
 import { deviceLanguages } from '@/services/locale'
 import type { Settings } from '@lapis/rules'
-
 import { AccessibilityInfo } from 'react-native'
 import { create } from 'zustand'
 import { dispatch, useSaved } from './saved'

@@ -18,7 +18,7 @@ export function Figure({ mood, size, act, onMoved }: FigureProps): ReactNode {
     )
     tracks[0]!.onfinish = () => moved()
     return () => tracks.forEach((track) => track.cancel())
-  }, [mood, act])
+  }, [mood, size, act])
   // Contained and outside any flex box, he is laid out alone on each frame, without the page.
   return (
     <div ref={holder}>

@@ -1,6 +1,5 @@
 import { View } from '@/components/primitives'
 import { inLanguage, moveFocus } from '@/services/access'
-
 import { useEffect, useRef, type ReactNode } from 'react'
 import type { Board } from './items/board'
 import { useDragging } from './items/dragging'
