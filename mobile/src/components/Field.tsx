@@ -1,5 +1,5 @@
 import { announce } from '@/services/access'
-import { colors, sizes } from '@lapis/theme'
+import { borders, colors, radii, sizes, spacing } from '@lapis/theme'
 import { useEffect, type ReactNode } from 'react'
 import { TextInput, type TextInputProps } from 'react-native'
 import { useAppearance } from './appearance'
@@ -17,6 +17,17 @@ export function Problem({ children, testID }: { children: string; testID?: strin
   )
 }
 
+const BOX = {
+  minHeight: sizes.target,
+  paddingHorizontal: spacing[3],
+  paddingVertical: spacing[2],
+  borderWidth: borders.side,
+  borderRadius: radii.md,
+  borderColor: colors.outline,
+  backgroundColor: colors.white,
+  color: colors.ink,
+}
+
 export function Field({
   label,
   problem,
@@ -32,8 +43,7 @@ export function Field({
         autoCorrect={false}
         spellCheck={false}
         returnKeyType="done"
-        className="rounded-md border-2 border-outline bg-white px-3 py-2"
-        style={{ ...typeStyle(look, 'answer'), color: colors.ink, minHeight: sizes.target }}
+        style={{ ...typeStyle(look, 'answer'), ...BOX }}
         {...props}
       />
       {problem && <Problem>{problem}</Problem>}
