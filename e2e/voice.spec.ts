@@ -92,7 +92,11 @@ test('without auto-read, options and hints are spoken only once the speaker has 
   await expectHeard(page, clips(strings.it[pictured.hintKey]))
   await app.tap(`option-${solutionOf(pictured).indexOf(0)}`)
   await expectHeard(page, clips(pictured.answer))
-  await app.tap('check', 'speaker')
+  // Pressed at once after Check, the speaker is not cut off by the verdict's own sound.
+  await expect(app.id('check')).toBeEnabled()
+  await page.evaluate(async () => {
+    for (const id of ['check', 'speaker']) await document.querySelector(`[data-testid="${id}"]`).click()
+  })
   await expectHeard(page, clips(...(await italianFor(app, 'praise')), pictured.explanationIt))
   await app.expectPoints(10)
 })
