@@ -15,7 +15,7 @@ const TARGET_ERROR_RATE = 0.05
 const { values } = parseArgs({
   options: {
     workers: { type: 'string' },
-    seed: { type: 'string', default: '2' },
+    seed: { type: 'string', default: '3' },
     whisper: { type: 'string', default: RECOGNISERS.judge },
     topic: { type: 'string', multiple: true },
   },

@@ -172,7 +172,8 @@ benzinaio: /benʣinˈajo/
 ezza: /ˈeʦːa/
 pranziamo: /pranʣjˈamo/
 ronza: /rˈonʣa/
-zii: /ʣˈii/
+zie: /ʣːˈie/
+zii: /ʣːˈii/
 sii: /sˈii/
 dormii: /dormˈii/
 cui: /kˈui/
@@ -193,6 +194,7 @@ affettuoso: /affetːuˈozo/
 po: /pˈɔ/
 leggi: /lˈɛʤːi/
 acquazzone: /akːwaʦːʦˈone/
+apposizione: /apːpoziʦiˈone/
 ruggisce: /ruʤːʤˈiʃe/
 scatola: /skˈɑtola/
 scatole: /skˈɑtole/
@@ -204,6 +206,7 @@ note: /n*ɔte/
 pala: /p*ala/
 sete: /s*ete/
 tori: /t*ɔri/
+zebre: /ʣ*ebre/
 
 # Words with two readings
 botte: bótte
