@@ -4,7 +4,7 @@ import { solutionText, type GuideState, type Mood } from '@lapis/rules'
 import type { Tone } from '@lapis/theme'
 
 /** A line of the bubble: a translated string, or Italian that is never translated. */
-export type Line = ({ key: string } | { italian: string }) & {
+type Line = ({ key: string } | { italian: string }) & {
   testID?: string
   heavy?: boolean
   /** Left out where there is no room. */
