@@ -186,6 +186,7 @@ levels:
       type: gapDrag
       instruction: gap-word
       prompt: L'___ mi misura la febbre.
+      say: '___ mi misura la febbre.'
       options: [infermiere, infermeria]
       answer: infermiere
       hint: person-or-place

@@ -9,11 +9,11 @@ import { isSessionOf, isUnfinished, levelPlan } from '@/features/session/launch'
 import { useLauncher } from '@/features/session/useLauncher'
 import { useWarmSession } from '@/features/session/useWarmSession'
 import { GoHome } from '@/features/shell/GoHome'
-import { useLearner } from '@/stores/saved'
+import { activeLearner, useLearner } from '@/stores/saved'
 import { cardSpeech, type Topic } from '@lapis/curriculum'
 import { levelProgress, suggestedLevel } from '@lapis/rules'
 import { router, useLocalSearchParams } from 'expo-router'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { LevelButton } from './LevelButton'
 import { Example, RuleText } from './Rule'
@@ -22,7 +22,8 @@ function TopicCard({ topic }: { topic: Topic }): ReactNode {
   const { t } = useTranslation()
   const [launch, dialog] = useLauncher()
   const progress = useLearner('progress')
-  const session = useLearner('session')
+  // Read once: a new session takes the child away from here, and should not wait for this card to be drawn again.
+  const [{ session }] = useState(activeLearner)
   const paused = topic.levels.find(
     (level) => isUnfinished(session) && isSessionOf(session, levelPlan(topic.id, level)),
   )
