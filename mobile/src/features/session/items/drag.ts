@@ -1,3 +1,4 @@
+import { motion } from '@lapis/theme'
 import type { View } from 'react-native'
 import { Gesture, type PanGesture } from 'react-native-gesture-handler'
 import type { CarrierHandle } from './Carrier'
@@ -84,7 +85,7 @@ export class Drag {
   private readonly lift = (): void => {
     this.busyUntil = Infinity
     this.dragging.setState({ lifted: this, liftedSlot: this.handlers?.fromSlot ?? null })
-    this.handlers?.onLift()
+    setTimeout(() => this.handlers?.onLift(), motion.lag)
   }
 
   private readonly follow = (finger: Finger): void => {
