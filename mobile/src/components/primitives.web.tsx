@@ -1,4 +1,4 @@
-// Plain elements, which render several times faster than react-native-web's. Their base styles are in the page's
+// Plain elements, which answer a tap about twice as fast as react-native-web's. Their base styles are in the page's
 // style sheet (tools/build/page.ts), and a `style` given to them must be one object that is also valid CSS.
 // Whatever needs `onLayout` or a timed press goes to react-native-web, which takes no `className`.
 import type { CSSProperties, ReactNode } from 'react'

@@ -15,8 +15,9 @@ export function Choice({ board }: { board: Board }): ReactNode {
   const { item, order, room } = board
   const across = order.length === 4 ? 2 : order.length
   const pictures = Object.values(item.pictures ?? {})
+  const usual = tileTextSize(item)
   // A letter that has a whole card to itself is larger still.
-  const size = tileTextSize(item) === 'display' && pictures.length === 0 ? 'hero' : tileTextSize(item)
+  const size = usual === 'display' && pictures.length === 0 ? 'hero' : usual
   const inset = pictures.length > 0 ? TILE_INSET / 2 : TILE_INSET
   const columns = widest(look, item.options, size) + inset <= columnWidth(look, across) ? across : 1
   const rows = order.length / columns
