@@ -145,3 +145,29 @@ test('blocked autoplay shows the muted icon, and a tap on it plays', async ({ ap
   await app.tap('speaker')
   await expect(app.id('speaker')).toHaveAccessibleName('Stop the voice')
 })
+
+test('Check stops what was being said, and a press of the speaker just after it reads the new words', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(listenIn, 0.25)
+  await app.openWith({ profiles: [{ session: [pictured] }], settings: { sounds: false } }, '/session')
+  const lastHeard = () => page.evaluate(() => window.heard.at(-1))
+  const listen = async (placed) => {
+    await app.give(pictured, placed)
+    await expect(app.id('check')).toBeEnabled()
+    await page.evaluate(() => (window.heard.length = 0))
+    if (await page.evaluate(() => window.sounding())) await app.tap('speaker')
+    await app.tap('speaker')
+    await expect.poll(lastHeard).toBeDefined()
+  }
+  await listen(wrongPlacement(pictured))
+  await app.tap('check')
+  await expect(app.id('speaker')).toHaveAccessibleName('Listen', { timeout: 2000 })
+  expect(await page.evaluate(() => window.sounding())).toBe(0)
+  await listen(solutionOf(pictured))
+  await page.evaluate(async () => {
+    for (const id of ['check', 'speaker']) await document.querySelector(`[data-testid="${id}"]`).click()
+  })
+  await expect.poll(lastHeard).toBe(clips(...(await italianFor(app, 'praise')))[0])
+})

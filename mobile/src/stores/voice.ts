@@ -1,6 +1,7 @@
 import { play } from '@/services/player'
 import type { Sound } from '@/services/sound'
 import { clipName } from '@lapis/curriculum'
+import { motion } from '@lapis/theme'
 import { create } from 'zustand'
 import { useSettings } from './settings'
 
@@ -16,8 +17,15 @@ interface Voice {
 export const useVoice = create<Voice>(() => ({ saying: null, failed: false }))
 
 let current: AbortController | undefined
+let due: ReturnType<typeof setTimeout> | undefined
+
+function cancelDue(): void {
+  clearTimeout(due)
+  due = undefined
+}
 
 export function hush(): void {
+  cancelDue()
   current?.abort()
   current = undefined
   useVoice.setState({ saying: null, failed: false })
@@ -38,4 +46,16 @@ export async function say(texts: string[], effect?: Effect): Promise<void> {
   if (signal.aborted) return
   current = undefined
   useVoice.setState({ saying: null, failed })
+}
+
+/** Changes what is said once the frame that answers a tap is drawn, unless the child asks for something first. */
+export function saySoon(texts: string[], effect?: Effect): () => void {
+  cancelDue()
+  due = setTimeout(() => void say(texts, effect), motion.lag)
+  return cancelDue
+}
+
+/** What is being said is about to be replaced. */
+export function isOutdated(): boolean {
+  return due !== undefined
 }

@@ -1,7 +1,7 @@
 import { Button, IconButton } from '@/components/Button'
-import { hush, say, useVoice } from '@/stores/voice'
+import { hush, isOutdated, say, useVoice } from '@/stores/voice'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { t } from 'i18next'
 
 interface Props {
   /** Italian texts, in the order they are said. */
@@ -18,14 +18,13 @@ const LOOKS = {
 } as const
 
 export function VoiceButton({ texts, wide, onListen }: Props): ReactNode {
-  const { t } = useTranslation()
   const state = useVoice(({ saying, failed }) => {
     if (wide ? saying === texts.join() : saying !== null) return 'playing'
     return failed ? 'muted' : 'ready'
   })
   const onPress = (): void => {
     onListen?.()
-    if (state === 'playing') hush()
+    if (state === 'playing' && !isOutdated()) hush()
     else void say(texts)
   }
   const { icon, label } = LOOKS[state]

@@ -4,7 +4,7 @@ import { useAutoRead } from '@/features/guide/useAutoRead'
 import { VoiceButton } from '@/features/guide/VoiceButton'
 import { dispatchForLearner, useLearner } from '@/stores/saved'
 import { useSettings } from '@/stores/settings'
-import { hush, say } from '@/stores/voice'
+import { say } from '@/stores/voice'
 import { spokenOptions, type Item } from '@lapis/curriculum'
 import {
   currentOutcome,
@@ -63,8 +63,6 @@ export function Exercise({ session, item, justResumed = false, onMove, onLeave }
     voice(scriptFor(guideInSession(play(session, item, { type: 'hint' }), item, false), item).news)
   }
   const pressMain = (): void => {
-    // Stopped here, the voice and the move are drawn in one pass.
-    hush()
     if (action !== 'skipDemo') return onMove({ type: action })
     setWatchingAgain(false)
     dispatchForLearner({ type: 'demoSeen', itemType: item.type })
