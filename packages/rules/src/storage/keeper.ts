@@ -25,6 +25,8 @@ export class Keeper {
   private state: Kept = { saved: NOTHING_SAVED, notSaved: false, newerData: false }
   /** The keys that have been read, with their values before the held events. */
   private readonly known: Entries = new Map()
+  /** Every key of the state that `known` stands for, whether it was read or not. */
+  private expected = toEntries(fromEntries(this.known))
   private held: [AppEvent, Occasion][] = []
   private readonly repaired = new Set<string>()
   private readonly newer = new Set<string>()
@@ -74,8 +76,12 @@ export class Keeper {
     this.onChange(this.state)
   }
 
+  private restate(): void {
+    this.expected = toEntries(fromEntries(this.known))
+  }
+
   private unreadKeys(): string[] {
-    return [...toEntries(fromEntries(this.known)).keys()].filter((key) => !this.known.has(key))
+    return [...this.expected.keys()].filter((key) => !this.known.has(key))
   }
 
   private note(key: string, { state, raw }: Reading): void {
@@ -89,6 +95,7 @@ export class Keeper {
     this.note(JOURNAL_KEY, journal)
     if (journal.state === 'newer') return false
     this.disk.resume(journal).forEach((key) => this.known.delete(key))
+    this.restate()
     this.journalRead = true
     return true
   }
@@ -114,6 +121,7 @@ export class Keeper {
           if (reading.state === 'damaged') this.repaired.add(key)
         }),
       )
+      this.restate()
     }
     return learnt
   }
@@ -125,7 +133,7 @@ export class Keeper {
 
   /** Hands the held events' changes to the disk, unless one of them is to a key that could not be read. */
   private commit(): boolean {
-    const before = toEntries(fromEntries(this.known))
+    const before = this.expected
     const after = toEntries(this.state.saved)
     const changed = [...new Set([...before.keys(), ...after.keys()])].filter(
       (key) => before.get(key) !== after.get(key) || this.repaired.has(key),
@@ -138,6 +146,7 @@ export class Keeper {
       else this.known.delete(key)
       if (this.mayWrite(key)) this.disk.owe(key, after.get(key))
     }
+    this.expected = after
     this.held = []
     this.repaired.clear()
     return true
