@@ -1,6 +1,6 @@
 import { useSettings } from '@/stores/settings'
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react'
-import { useTranslation } from 'react-i18next'
+import { t } from 'i18next'
 import { useAppearance } from './appearance'
 import { IconButton } from './Button'
 import { View } from './primitives'
@@ -30,7 +30,6 @@ export function Column({ className, children }: Pick<Props, 'className' | 'child
 }
 
 export function Scroll({ children, className, cue, ref }: Props): ReactNode {
-  const { t } = useTranslation()
   const view = useRef<ViewportHandle>(null)
   const extent = useRef<Extent>({ offset: 0, visible: Infinity, content: 0 })
   const [moreBelow, setMoreBelow] = useState(false)

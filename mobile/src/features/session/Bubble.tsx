@@ -6,7 +6,7 @@ import { Guide } from '@/features/guide/Guide'
 import { announce } from '@/services/access'
 import { LINE_HEIGHT, sizes, spacing } from '@lapis/theme'
 import { useEffect, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { t } from 'i18next'
 import type { Script } from './script'
 
 interface Props {
@@ -16,7 +16,6 @@ interface Props {
 }
 
 export function Bubble({ script, height, onAskHint }: Props): ReactNode {
-  const { t } = useTranslation()
   const look = useAppearance()
   const all = script.lines.map((line) => ({ ...line, text: 'key' in line ? t(line.key) : line.italian }))
   const lineWidth = look.width - sizes.guide.small * look.zoom - spacing[6]

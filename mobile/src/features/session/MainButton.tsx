@@ -1,7 +1,7 @@
 import { Button } from '@/components/Button'
 import { useSettling } from '@/components/useSettling'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { t } from 'i18next'
 
 const ACTIONS = {
   check: { testID: 'check', label: 'session.check', icon: 'check' },
@@ -20,7 +20,6 @@ interface Props {
 }
 
 export function MainButton({ action, ready, moment, onPress }: Props): ReactNode {
-  const { t } = useTranslation()
   const settling = useSettling(moment)
   const { testID, label, icon } = ACTIONS[action]
   return (

@@ -1,7 +1,7 @@
 import { IconButton } from '@/components/Button'
 import { View } from '@/components/primitives'
 import { memo, type ComponentProps, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { t } from 'i18next'
 import { Dots } from './Dots'
 
 interface Props extends ComponentProps<typeof Dots> {
@@ -14,7 +14,6 @@ const Control = memo(IconButton)
 
 /** The way out, the place in the session and the demonstration. */
 export const TopBar = memo(function TopBar({ inGame, onLeave, onWatch, ...dots }: Props): ReactNode {
-  const { t } = useTranslation()
   return (
     <View className="flex-1 flex-row items-center gap-2">
       <Control

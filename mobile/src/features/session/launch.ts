@@ -69,5 +69,4 @@ export async function startSession(plan: Plan): Promise<void> {
   const items = await draw(plan)
   const session = dealSession({ id: newId(), profileId, ...plan }, items, Math.random)
   dispatchForLearner({ type: 'sessionStarted', session })
-  router.navigate('/session')
 }

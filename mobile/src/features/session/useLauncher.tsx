@@ -3,6 +3,7 @@ import { Dialog } from '@/components/Dialog'
 import { useTask } from '@/components/useTask'
 import { Saying } from '@/features/guide/Saying'
 import { allAnswered, type Session } from '@lapis/rules'
+import { useNavigation } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { isSessionOf, resumeSession, savedSession, startSession, type Plan } from './launch'
@@ -13,10 +14,16 @@ export function useLauncher(): [launch: (plan: Plan) => void, dialog: ReactNode]
   const { t } = useTranslation()
   const run = useTask()
   const [choice, setChoice] = useState<{ saved: Session; plan: Plan }>()
+  const navigation = useNavigation<{ navigate(screen: 'session'): void }>()
+  const start = async (plan: Plan): Promise<void> => {
+    await startSession(plan)
+    // By its name, since the router builds its table of routes anew for each address that it reads.
+    navigation.navigate('session')
+  }
   const launch = (plan: Plan): void =>
     run(async () => {
       const saved = await savedSession()
-      if (!saved || allAnswered(saved)) await startSession(plan)
+      if (!saved || allAnswered(saved)) await start(plan)
       else if (isSessionOf(saved, plan)) resumeSession(saved)
       else setChoice({ saved, plan })
     })
@@ -28,7 +35,7 @@ export function useLauncher(): [launch: (plan: Plan) => void, dialog: ReactNode]
         tone="go"
         icon="play"
         label={t('replace.start')}
-        onPress={() => run(() => startSession(choice.plan))}
+        onPress={() => run(() => start(choice.plan))}
       />
       <Button
         testID="replace-resume"
