@@ -247,3 +247,20 @@ test('Lapis moves once and then rests, and with animations off he never moves', 
     await expect.poll(() => app.moving()).toBe(0)
   }
 })
+
+test("a choice's gap is filled in when the item is over, and its picture stays put", async ({ app }) => {
+  const session = ['___PE', 'RAN___'].map((prompt) =>
+    gradeOne('choice', Infinity).find(({ promptIt }) => promptIt === prompt),
+  )
+  await app.openWith({ profiles: [{ session }] }, '/session')
+  const picture = () => app.id('zone-content').locator('svg').boundingBox()
+  const before = await picture()
+  await app.answer(false)
+  await expect(app.id('gap-prompt')).toHaveText('___PE')
+  await app.answer(false)
+  await expect(app.id('gap-prompt')).toHaveText('APE')
+  expect(await picture()).toEqual(before)
+  await app.tap('next')
+  await app.answer(true)
+  await expect(app.id('gap-prompt')).toHaveText('RANA')
+})

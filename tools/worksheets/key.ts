@@ -1,12 +1,5 @@
-import { answersOf, GAP, type Item } from '@lapis/curriculum'
-import { lettersOf, solvedPrompt } from '@lapis/curriculum/src/lint/text'
-
-/** An elided word joins the next one. A shortened one, such as "po'", keeps its space. */
-const SPACE_AFTER_ELISION = /(?<=(?:l|\bun|\bd|\bc|st)') (?=\p{L})/giu
-
-function solvedGaps(item: Item): string {
-  return solvedPrompt(item).replace(SPACE_AFTER_ELISION, '').replaceAll('\n', ' / ')
-}
+import { answersOf, GAP, writtenOut, type Item } from '@lapis/curriculum'
+import { lettersOf } from '@lapis/curriculum/src/lint/text'
 
 export function keyOf(item: Item): string {
   const answers = answersOf(item)
@@ -24,7 +17,7 @@ export function keyOf(item: Item): string {
       return item.options.filter((tile) => answers.includes(tile)).join(' · ')
     default: {
       const shown = answers.map((text) => (lettersOf(text) ? text : `« ${text} »`)).join(' · ')
-      return item.promptIt.includes(GAP) ? `${shown}  —  ${solvedGaps(item)}` : shown
+      return item.promptIt.includes(GAP) ? `${shown}  —  ${writtenOut(item).replaceAll('\n', ' / ')}` : shown
     }
   }
 }

@@ -1,3 +1,4 @@
+export * from './gaps'
 export * from './items'
 export * from './speech'
 export * from './types'

@@ -1,7 +1,8 @@
+import { countGaps } from '../gaps'
 import { answersOf } from '../items'
 import { GAP } from '../types'
 import { outside, repeated, when, type ItemRule } from './rule'
-import { countGaps, lettersOf, lower, wrongOptions } from './text'
+import { lettersOf, lower, wrongOptions } from './text'
 
 const count = (texts: string[], text: string): number => texts.filter((other) => other === text).length
 

@@ -1,7 +1,8 @@
+import { solvedPrompt } from '../gaps'
 import { answersOf } from '../items'
 import { ACCEPTED_WORDS, type Lexicon } from './lexicon'
 import { when, type ItemRule } from './rule'
-import { hasGapInWord, lower, quotedIn, solvedPrompt, wordsOf } from './text'
+import { hasGapInWord, lower, quotedIn, wordsOf } from './text'
 
 const ELIDED =
   /^(l|un|[cdmstv]|(d[ae]|a|ne|su)ll|(que|be)ll|quest|quant|nessun|dov|com|cos|senz|tutt|mezz|di|fa|va|sta)'/i

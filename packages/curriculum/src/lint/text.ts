@@ -1,3 +1,4 @@
+import { solvedPrompt } from '../gaps'
 import { answersOf } from '../items'
 import { GAP, type Item } from '../types'
 
@@ -20,16 +21,6 @@ export function quotedIn(text: string): string[] {
   return [...text.matchAll(/«([^«»]+)»/g)].map(([, quoted = '']) => quoted)
 }
 
-export function countGaps(text: string): number {
-  return text.split(GAP).length - 1
-}
-
-/** Puts the fillers in the gaps, in order. */
-function fillGaps(text: string, fillers: string[]): string {
-  const [start = '', ...rest] = text.split(GAP)
-  return rest.reduce((filled, after, index) => filled + (fillers[index] ?? GAP) + after, start)
-}
-
 export function wrongOptions(item: Item): string[] {
   return item.options.filter((option) => !answersOf(item).includes(option))
 }
@@ -47,14 +38,6 @@ export const wordsOf = (text: string): string[] => lower(text).match(/\p{L}+'?/g
 export const hasGapInWord = (item: Item): boolean =>
   new RegExp(`\\p{L}${GAP}|${GAP}\\p{L}`, 'u').test(item.promptIt) &&
   item.options.some((text) => /\p{L}/u.test(text))
-
-/** The prompt as it stands once the item is solved. */
-export function solvedPrompt(item: Item): string {
-  const fillsGaps = item.type === 'gapDrag' || item.type === 'choice'
-  const joinsTiles = item.type === 'syllable' && countGaps(item.promptIt) === 1
-  if (joinsTiles) return fillGaps(item.promptIt, [answersOf(item).join('')])
-  return fillsGaps ? fillGaps(item.promptIt, answersOf(item)) : item.promptIt
-}
 
 /** The texts that an item presents as good Italian. A false statement may hold a mistake. */
 export function rightTextsOf(item: Item): string[] {

@@ -1,7 +1,8 @@
+import { solvedPrompt } from '../gaps'
 import { answersOf } from '../items'
 import type { Grade } from '../types'
 import { when, type ItemRule } from './rule'
-import { countWords, hasGapInWord, lower, quotedIn, sentencesOf, solvedPrompt, wordsOf } from './text'
+import { countWords, hasGapInWord, lower, quotedIn, sentencesOf, wordsOf } from './text'
 
 const MOST_WORDS: Record<Grade, number> = { 1: 4, 2: 6, 3: 8, 4: 10, 5: 12 }
 /** A question or a statement about a word needs room for grammar terms. */

@@ -2,6 +2,7 @@ import type { ItemType } from '@lapis/curriculum'
 import type { ComponentType } from 'react'
 import type { Board } from './board'
 import { Choice } from './Choice'
+import { ChoicePrompt } from './ChoicePrompt'
 import { GapSentence } from './GapSentence'
 import { Prompt } from './Prompt'
 import { Sort } from './Sort'
@@ -14,7 +15,7 @@ type Part = ComponentType<{ board: Board }>
 
 /** What each item type puts in the frame's two zones. */
 export const ITEM_VIEWS: Record<ItemType, { Content: Part; Answers: Part }> = {
-  choice: { Content: Prompt, Answers: Choice },
+  choice: { Content: ChoicePrompt, Answers: Choice },
   trueFalse: { Content: Prompt, Answers: TrueFalse },
   tapWord: { Content: Prompt, Answers: TapWord },
   gapDrag: { Content: GapSentence, Answers: Tray },
