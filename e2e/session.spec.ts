@@ -242,6 +242,8 @@ test('Lapis moves once and then rests, and with animations off he never moves', 
     )
     await app.answer(true)
     await expect(app.id('mood-happy')).toBeVisible()
+    // A tap holds him for a moment, and then he finishes his move.
+    await app.tap('zone-content')
     await expect(app.id('next')).toBeEnabled()
     expect(await moodsMoved()).toEqual(animations ? ['mood-happy'] : [])
     await expect.poll(() => app.moving()).toBe(0)
