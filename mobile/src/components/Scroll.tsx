@@ -1,6 +1,6 @@
 import { useSettings } from '@/stores/settings'
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react'
 import { t } from 'i18next'
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react'
 import { useAppearance } from './appearance'
 import { IconButton } from './Button'
 import { View } from './primitives'

@@ -18,6 +18,12 @@ void i18next.use(initReactI18next).init({
 })
 
 let wanted = ''
+let shown: Record<string, string> = {}
+
+/** A string that takes no values, read straight from the language in use, for the parts that answer a tap. */
+export function plainText(key: string): string {
+  return shown[key] ?? key
+}
 
 /** Loads a language and switches to it, unless another was asked for in the meantime. */
 export async function switchLanguage(language: string): Promise<void> {
@@ -27,6 +33,7 @@ export async function switchLanguage(language: string): Promise<void> {
     i18next.addResourceBundle(language, 'translation', strings, false, true)
   }
   if (wanted !== language || i18next.language === language) return
+  shown = i18next.getResourceBundle(language, 'translation')
   setPageLanguage(language, directionOf(language))
   await i18next.changeLanguage(language)
 }

@@ -1,7 +1,7 @@
 import { Button, IconButton } from '@/components/Button'
+import { plainText } from '@/i18n'
 import { hush, isOutdated, say, useVoice } from '@/stores/voice'
 import type { ReactNode } from 'react'
-import { t } from 'i18next'
 
 interface Props {
   /** Italian texts, in the order they are said. */
@@ -30,7 +30,9 @@ export function VoiceButton({ texts, wide, onListen }: Props): ReactNode {
   const { icon, label } = LOOKS[state]
   const Control = wide ? Button : IconButton
   const named =
-    wide && state === 'muted' ? { label: t('voice.listen'), description: t(label) } : { label: t(label) }
+    wide && state === 'muted'
+      ? { label: plainText('voice.listen'), description: plainText(label) }
+      : { label: plainText(label) }
   return (
     <Control testID={wide ? 'listen' : 'speaker'} tone="brand" icon={icon} onPress={onPress} {...named} />
   )

@@ -3,10 +3,10 @@ import { AppText } from '@/components/AppText'
 import { ItalianText } from '@/components/ItalianText'
 import { Unseen } from '@/components/Unseen'
 import { Guide } from '@/features/guide/Guide'
+import { plainText } from '@/i18n'
 import { announce } from '@/services/access'
 import { LINE_HEIGHT, sizes, spacing } from '@lapis/theme'
 import { useEffect, type ReactNode } from 'react'
-import { t } from 'i18next'
 import type { Script } from './script'
 
 interface Props {
@@ -17,7 +17,10 @@ interface Props {
 
 export function Bubble({ script, height, onAskHint }: Props): ReactNode {
   const look = useAppearance()
-  const all = script.lines.map((line) => ({ ...line, text: 'key' in line ? t(line.key) : line.italian }))
+  const all = script.lines.map((line) => ({
+    ...line,
+    text: 'key' in line ? plainText(line.key) : line.italian,
+  }))
   const lineWidth = look.width - sizes.guide.small * look.zoom - spacing[6]
   const fit = (lines: typeof all, size: 'body' | 'label'): boolean => {
     const rows = lines
@@ -35,7 +38,7 @@ export function Bubble({ script, height, onAskHint }: Props): ReactNode {
       mood={script.mood}
       tone={script.tone}
       height={height}
-      tap={{ label: t('session.askHint'), onPress: onAskHint }}
+      tap={{ label: plainText('session.askHint'), onPress: onAskHint }}
     >
       {lines.map((line, index) => {
         if (line.unseen) return <Unseen key={index} italian={line.text} />

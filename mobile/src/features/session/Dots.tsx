@@ -1,7 +1,7 @@
 import { View } from '@/components/primitives'
 import { SESSION_LENGTH } from '@lapis/rules'
-import type { ReactNode } from 'react'
 import { t } from 'i18next'
+import { useMemo, type ReactNode } from 'react'
 
 interface Props {
   index: number
@@ -11,7 +11,7 @@ interface Props {
 
 /** One dot an item, in fives. A finished dot looks the same however its item went. */
 export function Dots({ index, done, total }: Props): ReactNode {
-  const label = t('home.place', { number: index + 1, total })
+  const label = useMemo(() => t('home.place', { number: index + 1, total }), [index, total])
   const size = total > SESSION_LENGTH ? 'h-2 w-2 border' : 'h-4 w-4 border-2'
   const fill = (dot: number): string => {
     if (dot < done) return 'border-green-deep bg-green'

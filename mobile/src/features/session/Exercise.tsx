@@ -20,6 +20,7 @@ import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } fro
 import { Bubble } from './Bubble'
 import { Frame } from './Frame'
 import type { Board } from './items/board'
+import { Drags } from './items/Draggable'
 import { MainButton, type MainAction } from './MainButton'
 import { demoScript, scriptFor } from './script'
 import { Stage } from './Stage'
@@ -98,7 +99,11 @@ export function Exercise({ session, item, justResumed = false, onMove, onLeave }
       }
       speaker={<VoiceButton texts={script.all} onListen={() => (listenedTo.current = item.id)} />}
       bubble={<Bubble script={script} height={zones.instruction - spacing[1]} onAskHint={askHint} />}
-      stage={<Stage board={board} moment={moment} />}
+      stage={
+        <Drags board={board}>
+          <Stage board={board} moment={moment} />
+        </Drags>
+      }
       button={
         <MainButton
           action={action}

@@ -1,7 +1,7 @@
 import { Button } from '@/components/Button'
 import { useSettling } from '@/components/useSettling'
+import { plainText } from '@/i18n'
 import type { ReactNode } from 'react'
-import { t } from 'i18next'
 
 const ACTIONS = {
   check: { testID: 'check', label: 'session.check', icon: 'check' },
@@ -25,7 +25,7 @@ export function MainButton({ action, ready, moment, onPress }: Props): ReactNode
   return (
     <Button
       testID={testID}
-      label={t(label)}
+      label={plainText(label)}
       icon={icon}
       tone={ready ? 'go' : 'idle'}
       disabled={!ready || settling}

@@ -1,7 +1,7 @@
 import { IconButton } from '@/components/Button'
 import { View } from '@/components/primitives'
+import { plainText } from '@/i18n'
 import { memo, type ComponentProps, type ReactNode } from 'react'
-import { t } from 'i18next'
 import { Dots } from './Dots'
 
 interface Props extends ComponentProps<typeof Dots> {
@@ -19,11 +19,11 @@ export const TopBar = memo(function TopBar({ inGame, onLeave, onWatch, ...dots }
       <Control
         testID="pause"
         icon={inGame ? 'back' : 'pause'}
-        label={t(inGame ? 'session.leave' : 'session.pause')}
+        label={plainText(inGame ? 'session.leave' : 'session.pause')}
         onPress={onLeave}
       />
       <Dots {...dots} />
-      <Control testID="demo-again" icon="watch" label={t('session.showDemo')} onPress={onWatch} />
+      <Control testID="demo-again" icon="watch" label={plainText('session.showDemo')} onPress={onWatch} />
     </View>
   )
 })

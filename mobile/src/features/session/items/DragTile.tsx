@@ -1,7 +1,6 @@
 import { isCramped, useAppearance } from '@/components/appearance'
 import type { ComponentProps, ReactNode } from 'react'
 import type { ViewStyle } from 'react-native'
-import { isLocked } from './board'
 import { Draggable } from './Draggable'
 import { tileWidth } from './layout'
 import { Tile } from './Tile'
@@ -14,7 +13,6 @@ export function DragTile({ seat, ...props }: ComponentProps<typeof Tile> & { sea
   const speak = (): void => board.voice(text)
   return (
     <Draggable
-      enabled={!isLocked(board)}
       sidewaysOnly={isCramped(look) && tileWidth(look, board.item, [text], 'answer') > look.width * 0.8}
       style={seat}
       onLift={speak}

@@ -3,24 +3,33 @@ import { useLagging } from '@/components/useLagging'
 import { createContext, memo, useContext, useLayoutEffect, useMemo, useState, type ReactNode } from 'react'
 import type { ViewStyle } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
+import type { Board } from './board'
 import { Carrier } from './Carrier'
 import { Drag, type DragHandlers } from './drag'
 import { DraggingContext, useDragging } from './dragging'
 
 interface Props extends DragHandlers {
-  enabled: boolean
   /** The tile fills the width of a screen that scrolls, so a finger moving up or down scrolls instead. */
   sidewaysOnly?: boolean
   style?: ViewStyle
   children: (onPress: () => void) => ReactNode
 }
 
+const EnabledContext = createContext(true)
+
+/** Switches the drags inside it on and off. The verdict doesn't wait for that: the rules refuse a late drop anyway. */
+export function Drags({ board, children }: { board: Board; children: ReactNode }): ReactNode {
+  const over = useLagging(board.ended) && board.ended
+  return <EnabledContext value={!over && !board.demo}>{children}</EnabledContext>
+}
+
 /** A detector sets its gesture up again whenever it renders, so the tile reaches it by context, not as a child. */
 const CargoContext = createContext<ReactNode>(null)
 const Cargo = (): ReactNode => useContext(CargoContext)
 
-const Grip = memo(function Grip(props: { drag: Drag; enabled: boolean; sidewaysOnly: boolean }): ReactNode {
-  const { drag, enabled, sidewaysOnly } = props
+const Grip = memo(function Grip(props: { drag: Drag; sidewaysOnly: boolean }): ReactNode {
+  const { drag, sidewaysOnly } = props
+  const enabled = useContext(EnabledContext)
   const { carryWith } = drag
   const pan = useMemo(() => drag.pan(enabled, sidewaysOnly), [drag, enabled, sidewaysOnly])
   return (
@@ -43,16 +52,14 @@ function Seat({ drag, style, children }: { drag: Drag; style?: ViewStyle; childr
   )
 }
 
-export function Draggable({ enabled, sidewaysOnly = false, style, children, ...handlers }: Props): ReactNode {
+export function Draggable({ sidewaysOnly = false, style, children, ...handlers }: Props): ReactNode {
   const dragging = useContext(DraggingContext)
   const [drag] = useState(() => new Drag(dragging))
-  // The verdict doesn't wait for the gesture to be switched off: the rules refuse a late drop anyway.
-  const listening = useLagging(enabled)
   useLayoutEffect(() => drag.reportTo(handlers))
   return (
     <Seat drag={drag} style={style}>
       <CargoContext value={children(drag.press)}>
-        <Grip drag={drag} enabled={listening} sidewaysOnly={sidewaysOnly} />
+        <Grip drag={drag} sidewaysOnly={sidewaysOnly} />
       </CargoContext>
     </Seat>
   )

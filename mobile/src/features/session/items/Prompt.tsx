@@ -3,9 +3,9 @@ import { ItalianText } from '@/components/ItalianText'
 import { Picture, pictureBox } from '@/components/Picture'
 import { View } from '@/components/primitives'
 import { Unseen } from '@/components/Unseen'
+import { plainText } from '@/i18n'
 import { GAP, promptSpeech } from '@lapis/curriculum'
 import { sizes, spacing, type TextSize } from '@lapis/theme'
-import { t } from 'i18next'
 import { memo, type ReactNode } from 'react'
 import type { Board } from './board'
 
@@ -37,7 +37,7 @@ export function PromptRow({ board, children }: { board: Board; children: ReactNo
   const { picture } = board.item
   return (
     <View className={`items-center justify-center gap-2 ${isCramped(look) ? '' : 'flex-row'}`}>
-      <Unseen italian={promptSpeech(board.item).replaceAll(GAP, ` (${t('session.gap')}) `)} />
+      <Unseen italian={promptSpeech(board.item).replaceAll(GAP, ` (${plainText('session.gap')}) `)} />
       {picture && <Picture picture={picture} size={pictureSize(look, board)} />}
       {children}
     </View>

@@ -2,6 +2,7 @@ import { useAppearance, type Appearance } from '@/components/appearance'
 import { ItalianText } from '@/components/ItalianText'
 import { View } from '@/components/primitives'
 import { Tappable } from '@/components/Tappable'
+import { plainText } from '@/i18n'
 import { sizes, type TextSize } from '@lapis/theme'
 import { t } from 'i18next'
 import type { ReactNode } from 'react'
@@ -57,7 +58,6 @@ export function Slot({ board, slot, size, height }: Props): ReactNode {
       />
       {text !== undefined && (
         <Draggable
-          enabled={!isLocked(board)}
           fromSlot={slot}
           style={{ flexGrow: 1 }}
           onTap={() => drop(null)}
@@ -68,7 +68,9 @@ export function Slot({ board, slot, size, height }: Props): ReactNode {
             <Tappable
               label={text}
               language="it"
-              description={board.ended ? t('session.right') : t('session.filledSlot', { number: slot + 1 })}
+              description={
+                board.ended ? plainText('session.right') : t('session.filledSlot', { number: slot + 1 })
+              }
               disabled={isLocked(board)}
               tone={board.ended ? 'right' : 'chosen'}
               className="px-0.5"

@@ -5,8 +5,8 @@ import { ItalianText } from '@/components/ItalianText'
 import { Picture } from '@/components/Picture'
 import { View } from '@/components/primitives'
 import { Tappable, type TappableProps } from '@/components/Tappable'
+import { plainText } from '@/i18n'
 import { colors, sizes, tones, type ColorName, type TextSize, type Tone } from '@lapis/theme'
-import { t } from 'i18next'
 import type { ReactNode } from 'react'
 import { isLocked, partId, type Board } from './board'
 import { Hand } from './Hand'
@@ -71,7 +71,7 @@ export function Tile({
       testID={partId(board, 'option', option)}
       label={text}
       language="it"
-      description={state && state !== 'chosen' ? t(`session.${state}`) : undefined}
+      description={state && state !== 'chosen' ? plainText(`session.${state}`) : undefined}
       chosen={board.placed[option] !== null || board.held === option}
       disabled={isLocked(board)}
       tone={shownTone}
