@@ -1,4 +1,4 @@
-import { answersOf, GAP, type Item } from '@lapis/curriculum'
+import { answersOf, GAP, solvedPrompt, type Item } from '@lapis/curriculum'
 import { levelProgress } from './progress'
 import { shuffled, type Random } from './random'
 import type { TopicProgress } from './records'
@@ -49,9 +49,14 @@ function wordsIn(text: string): string[] {
 /** The item's words as they stand once it is solved. Tiles that are parts of a word are joined. */
 function ownWords(item: Item): string[] {
   const answers = answersOf(item)
-  const filler = item.type === 'syllable' ? [answers.join('')] : [...answers]
-  const solved = item.promptIt.replaceAll(GAP, () => filler.shift() ?? GAP)
-  return [solved, item.sayIt ?? '', ...filler, ...(item.type === 'sort' ? item.options : [])].flatMap(wordsIn)
+  const whole = item.type === 'syllable' ? [answers.join('')] : answers
+  const outsidePrompt = item.promptIt.includes(GAP) ? [] : whole
+  return [
+    solvedPrompt(item),
+    item.sayIt ?? '',
+    ...outsidePrompt,
+    ...(item.type === 'sort' ? item.options : []),
+  ].flatMap(wordsIn)
 }
 
 /**
