@@ -1,4 +1,4 @@
-import { answersOf, type Item } from '@lapis/curriculum'
+import { answersOf, traitsOf, type Item } from '@lapis/curriculum'
 import { cleanText } from '../../packages/curriculum/src/schema'
 import { shownOptions } from './blind-sheet'
 
@@ -37,7 +37,7 @@ function optionMeant(item: Item, answer: string): string {
 }
 
 function comparable(item: Item, answers: string[]): string {
-  const anyOrder = item.type === 'sort' || item.type === 'tapWord'
+  const anyOrder = traitsOf(item).place !== 'slot'
   return (anyOrder ? [...new Set(answers)].sort() : answers).join(' | ')
 }
 

@@ -13,6 +13,9 @@ test('the sheet is the same whatever the key, hints, explanation and written ord
     options: [...options].reverse(),
     answer: ['le'],
     hintKey: 'x',
+    clueIt: 'x',
+    clueMarks: ['Ada'],
+    signs: { Ada: 'nome' },
     explanationIt: 'x',
   }
   const sheet = blindSheet([cards], strings)
@@ -24,6 +27,15 @@ test("options are shuffled by item, and a sentence's words stay in order", () =>
   const firsts = Array.from({ length: 40 }, (_, id) => shownOptions({ ...gaps, id: String(id) })[0])
   expect(new Set(firsts)).toEqual(new Set(options))
   expect(shownOptions({ ...gaps, type: 'tapWord' })).toEqual(options)
+})
+
+test('the sheet shows marked words, the parts to label and the slots to fill', () => {
+  const shown = (changes) => blindSheet([item(changes)], strings)
+  expect(shown({ look: ['Ada', 'pall<a>'] })).toContain('prompt: [Ada] ___ una pall[a].')
+  expect(shown({ labels: true, promptIt: 'Il cane ___ dorme ___' })).toContain(
+    'label each: Il cane | dorme\n',
+  )
+  expect(shown({ type: 'syllable', answer: ['pal', 'la'] })).toContain('slots: 2')
 })
 
 test('order counts in gaps and not in a sort', () => {

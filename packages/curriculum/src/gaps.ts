@@ -1,4 +1,5 @@
 import { answersOf } from './items'
+import { traitsOf } from './itemTypes'
 import { GAP, type Item } from './types'
 
 /** An elided word joins the next one. A shortened one, such as "po'", keeps its space. */
@@ -14,12 +15,21 @@ function fillGaps(text: string, fillers: string[]): string {
   return rest.reduce((filled, after, index) => filled + (fillers[index] ?? GAP) + after, start)
 }
 
+/** The parts of a sentence that the child labels, one for each gap. */
+export function labelledParts(item: Item): string[] {
+  return item.promptIt
+    .split(GAP)
+    .slice(0, -1)
+    .map((part) => part.trim())
+}
+
 /** The prompt as it stands once the item is solved. */
 export function solvedPrompt(item: Item): string {
-  const fillsGaps = item.type === 'gapDrag' || item.type === 'choice'
-  const joinsTiles = item.type === 'syllable' && countGaps(item.promptIt) === 1
-  if (joinsTiles) return fillGaps(item.promptIt, [answersOf(item).join('')])
-  return fillsGaps ? fillGaps(item.promptIt, answersOf(item)) : item.promptIt
+  if (item.labels) return labelledParts(item).join(' ')
+  const { gaps } = traitsOf(item)
+  if (gaps === 'word' && countGaps(item.promptIt) === 1)
+    return fillGaps(item.promptIt, [answersOf(item).join('')])
+  return gaps === 'answers' ? fillGaps(item.promptIt, answersOf(item)) : item.promptIt
 }
 
 /** The solved prompt as a child would write it. */

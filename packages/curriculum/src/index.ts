@@ -1,4 +1,7 @@
 export * from './gaps'
+export * from './guessing'
 export * from './items'
+export * from './itemTypes'
+export * from './marks'
 export * from './speech'
 export * from './types'

@@ -1,7 +1,12 @@
-import { LEVELS, type Item, type Topic, type Worksheet } from './types'
+import { LEVELS, type Item, type Level, type Topic, type Worksheet } from './types'
 
 export function answersOf(item: Pick<Item, 'answer'>): string[] {
   return [item.answer].flat()
+}
+
+/** After one wrong try on such an item, only the right tile is left. */
+export function hasTwoAnswers(item: Item): boolean {
+  return item.options.length === 2 && answersOf(item).length === 1
 }
 
 /** Splits "cat x3" into the picture's name and how many are shown. */
@@ -16,9 +21,13 @@ export function picturesOf(item: Item): string[] {
 
 export const WORKSHEET_FOLDER = 'mobile/assets/worksheets'
 
+export function worksheetId(topicId: string, difficulty: Level): string {
+  return `${topicId}-${difficulty}`
+}
+
 export function worksheetsOf({ id, grade, titleKey }: Pick<Topic, 'id' | 'grade' | 'titleKey'>): Worksheet[] {
   return LEVELS.map((difficulty) => ({
-    id: `${id}-${difficulty}`,
+    id: worksheetId(id, difficulty),
     grade,
     topicId: id,
     difficulty,

@@ -1,19 +1,21 @@
 import { readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
-import { readYaml } from './read'
+import { decodeUtf8, readYaml } from './read'
 import { namedTexts } from './schema'
 import { prefixKeys, readDemos, readTopic } from './topic'
-import type { Item, Topic } from './types'
+import type { Item, Lesson, Topic } from './types'
 
 export interface Curriculum {
   topics: Topic[]
   items: Item[]
+  lessons: Lesson[]
   demos: Item[]
   /** Key → Italian text of every title, instruction and hint. */
   strings: Record<string, string>
 }
 
-const read = (...file: string[]): string => readFileSync(path.join(__dirname, '..', ...file), 'utf8')
+const read = (...file: string[]): string =>
+  decodeUtf8(file.join('/'), readFileSync(path.join(__dirname, '..', ...file)))
 
 function yamlFilesIn(folder: string): string[] {
   return readdirSync(path.join(__dirname, '..', folder))
@@ -35,6 +37,7 @@ export function loadCurriculum(only = ''): Curriculum {
   return {
     topics: contents.map(({ topic }) => topic),
     items: contents.flatMap(({ items }) => items),
+    lessons: contents.flatMap(({ lessons }) => lessons),
     demos: demos.items,
     strings: Object.assign(instructions, demos.strings, ...contents.map(({ strings }) => strings)),
   }

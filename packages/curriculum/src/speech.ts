@@ -1,5 +1,5 @@
 import fnv1a from '@sindresorhus/fnv1a'
-import type { Item, Topic } from './types'
+import type { Item, SchemaRow } from './types'
 
 export const VOICE_FOLDER = 'mobile/assets/voice'
 
@@ -12,8 +12,9 @@ export function clipFile(text: string): string {
   return `${VOICE_FOLDER}/${clipName(text)}.mp3`
 }
 
-export function cardSpeech(topic: Pick<Topic, 'explanationIt' | 'exampleIt'>): string {
-  return `${topic.explanationIt}\n${topic.exampleIt}`
+/** Lapis tells the child to listen, so the word must then be heard. */
+export function asksToListen(text: string): boolean {
+  return /ascolt/i.test(text)
 }
 
 /** Each gap in the result is read as a pause. */
@@ -23,4 +24,13 @@ export function promptSpeech(item: Item): string {
 
 export function spokenOptions(item: Item): string[] {
   return item.silentOptions ? [] : item.options
+}
+
+export function clueSpeech(item: Item): string {
+  return item.clueSayIt ?? item.clueIt
+}
+
+/** A row is said as its three texts, so that each can be followed word by word. */
+export function rowSpeech(row: SchemaRow): string[] {
+  return row.sayIt ? [row.sayIt] : [row.termIt, row.testIt, row.example.text]
 }

@@ -1,8 +1,8 @@
 title: Gli articoli
 order: 7
 picture: puzzle-piece
-rule: GLI ARTICOLI SONO PAROLINE DAVANTI AI NOMI. «IL» E «LA» SONO PER UNO SOLO. «I» E «LE» SONO PER TANTI.
-example: IL DADO, I DADI. LA MELA, LE MELE.
+restsOn: [g1-plural, g1-nouns]
+rule: L'ARTICOLO STA DAVANTI AL NOME. SPESSO «IL» VA CON I NOMI IN O, «LA» CON I NOMI IN A. PER TANTI SI USANO «I» E «LE».
 instructions:
   gap-article: Metti l'articolo giusto nello spazio.
   choose-article: Tocca l'articolo giusto.
@@ -17,6 +17,115 @@ hints:
   i-for: '«I» va con nomi come «dadi», che finisce con «I». Ascolta la fine del nome.'
   le-for: '«Le» va con nomi come «mele», che finisce con «E». Ascolta la fine del nome.'
   number: '«Il» e «la» sono per uno solo. «I» e «le» sono per tanti. Conta le figure.'
+  try-nouns: "Ascolta l'articolo e provalo davanti a ogni nome. Fai attenzione all'ultima lettera."
+lessons:
+  1:
+    schema:
+      - picture: game-die
+        term: L'ARTICOLO «IL»
+        test: IL NOME FINISCE CON O?
+        example: <IL:articolo> DAD<O>
+      - picture: crescent-moon
+        term: L'ARTICOLO «LA»
+        test: IL NOME FINISCE CON A?
+        example: <LA:articolo> LUN<A>
+    steps:
+      - lapis: "DAVANTI AL NOME MANCA L'ARTICOLO: «IL» OPPURE «LA»?"
+        show: ___ CAVALLO
+        picture: horse
+        aloud: Cavallo.
+      - lapis: ALLUNGO LA FINE DEL NOME. SENTO LA O, COME IN DADO.
+        show: ___ CAVALL<O>
+        picture: horse
+        aloud: Cavallooo.
+      - lapis: SI DICE «IL DADO». ALLORA METTO «IL» ANCHE QUI.
+        show: <IL:articolo> CAVALL<O>
+        picture: horse
+    practice:
+      lapis: 'ORA TU. SCOPA FINISCE CON A, COME LA LUNA: METTI «LA».'
+      type: gapDrag
+      picture: broom
+      prompt: ___ SCOPA
+      say: ___ scopa.
+      options: [IL, LA]
+      answer: LA
+      explanation: SI DICE LA SCOPA. SCOPA FINISCE CON A.
+      signs: { LA: articolo, SCOPA: nome }
+  2:
+    schema:
+      - picture: game-die x3
+        term: L'ARTICOLO «I»
+        test: TANTI, E FINISCE CON I? SPESSO VA «I».
+        example: <I:articolo> DAD<I>
+      - picture: red-apple x3
+        term: L'ARTICOLO «LE»
+        test: SONO TANTE E IL NOME FINISCE CON E?
+        example: <LE:articolo> MEL<E>
+      - picture: blue-circle
+        term: «IL» E «LA»
+        test: SONO PER UNO SOLO.
+        example: <IL:articolo> DADO, <LA:articolo> MELA
+    steps:
+      - lapis: 'CONTO I LIBRI: SONO TANTI. SERVE «I» OPPURE «LE».'
+        show: ___ LIBRI
+        picture: open-book x3
+        silent: yes
+      - lapis: ALLUNGO LA FINE DEL NOME. SENTO LA I, COME IN DADI.
+        show: ___ LIBR<I>
+        picture: open-book x3
+        aloud: Libriii.
+      - lapis: SI DICE «I DADI». ALLORA METTO «I» ANCHE QUI.
+        show: <I:articolo> LIBR<I>
+        picture: open-book x3
+    practice:
+      lapis: 'ORA TU. CASE FINISCE CON E, COME LE MELE: METTI «LE».'
+      type: gapDrag
+      picture: house x3
+      prompt: ___ CASE
+      say: ___ case.
+      options: [I, LE, LA]
+      answer: LE
+      explanation: LE CASE SONO TANTE. CASE FINISCE CON E.
+      signs: { LE: articolo, CASE: nome }
+  3:
+    schema:
+      - picture: game-die
+        term: «IL»
+        test: UNO SOLO, E FINISCE CON O?
+        example: TIRO <IL:articolo> DAD<O>.
+      - picture: crescent-moon
+        term: «LA»
+        test: UNA SOLA, E FINISCE CON A?
+        example: GUARDO <LA:articolo> LUN<A>.
+      - picture: game-die x3
+        term: «I»
+        test: TANTI, E FINISCE CON I? SPESSO VA «I».
+        example: TIRO <I:articolo> DAD<I>.
+      - picture: red-apple x3
+        term: «LE»
+        test: TANTE, E FINISCE CON E?
+        example: MANGIO <LE:articolo> MEL<E>.
+    steps:
+      - lapis: 'CERCO IL NOME SUBITO DOPO LO SPAZIO: È «CAROTE».'
+        show: EVA LAVA ___ <CAROTE:nome>.
+        picture: carrot x3
+      - lapis: 'CONTO: SONO TANTE. ASCOLTO LA FINE: È LA E.'
+        show: EVA LAVA ___ CAROT<E>.
+        picture: carrot x3
+        aloud: Caroteee.
+      - lapis: 'TANTE, CON LA E: COME «LE MELE». METTO «LE».'
+        show: EVA LAVA <LE:articolo> CAROT<E>.
+        picture: carrot x3
+    practice:
+      lapis: 'ORA TU. GALLO È UNO SOLO E FINISCE CON O: METTI «IL».'
+      type: gapDrag
+      picture: rooster
+      prompt: CANTA ___ GALLO.
+      say: Canta ___ gallo.
+      options: [IL, LA, I, LE]
+      answer: IL
+      explanation: IL GALLO È UNO SOLO. GALLO FINISCE CON O.
+      signs: { IL: articolo, GALLO: nome }
 levels:
   1:
     - id: 101
@@ -29,7 +138,10 @@ levels:
       answer: IL
       hint: ending-one
       wrongHints: { LA: la-for }
+      clue: 'GATTO FINISCE COME DADO: «IL» O «LA»?'
+      clueMarks: [GATT<O>]
       explanation: SI DICE IL GATTO. GATTO FINISCE CON O.
+      signs: { IL: articolo, GATTO: nome }
     - id: 102
       type: gapDrag
       instruction: gap-article
@@ -40,7 +152,10 @@ levels:
       answer: LA
       hint: ending-one
       wrongHints: { IL: il-for }
+      clue: 'CASA FINISCE COME LUNA: «IL» O «LA»?'
+      clueMarks: [CAS<A>]
       explanation: SI DICE LA CASA. CASA FINISCE CON A.
+      signs: { LA: articolo, CASA: nome }
     - id: 103
       type: gapDrag
       instruction: gap-article
@@ -51,7 +166,10 @@ levels:
       answer: IL
       hint: ending-one
       wrongHints: { LA: la-for }
+      clue: 'TRENO FINISCE COME DADO: «IL» O «LA»?'
+      clueMarks: [TREN<O>]
       explanation: SI DICE IL TRENO. TRENO FINISCE CON O.
+      signs: { IL: articolo, TRENO: nome }
     - id: 104
       type: gapDrag
       instruction: gap-article
@@ -62,7 +180,10 @@ levels:
       answer: LA
       hint: ending-one
       wrongHints: { IL: il-for }
+      clue: 'MUCCA FINISCE COME LUNA: «IL» O «LA»?'
+      clueMarks: [MUCC<A>]
       explanation: SI DICE LA MUCCA. MUCCA FINISCE CON A.
+      signs: { LA: articolo, MUCCA: nome }
     - id: 105
       type: gapDrag
       instruction: gap-article
@@ -73,7 +194,10 @@ levels:
       answer: IL
       hint: ending-one
       wrongHints: { LA: la-for }
+      clue: 'GELATO FINISCE COME DADO: «IL» O «LA»?'
+      clueMarks: [GELAT<O>]
       explanation: SI DICE IL GELATO. GELATO FINISCE CON O.
+      signs: { IL: articolo, GELATO: nome }
     - id: 106
       type: gapDrag
       instruction: gap-article
@@ -84,7 +208,10 @@ levels:
       answer: LA
       hint: ending-one
       wrongHints: { IL: il-for }
+      clue: 'SEDIA FINISCE COME LUNA: «IL» O «LA»?'
+      clueMarks: [SEDI<A>]
       explanation: SI DICE LA SEDIA. SEDIA FINISCE CON A.
+      signs: { LA: articolo, SEDIA: nome }
     - id: 107
       type: choice
       instruction: choose-noun
@@ -92,9 +219,12 @@ levels:
       options: [RANA, TOPO]
       pictures: { RANA: frog, TOPO: mouse }
       answer: TOPO
-      hint: ending-one
+      hint: try-nouns
       wrongHints: { RANA: il-for }
-      explanation: SI DICE IL TOPO. CON RANA SI USA «LA».
+      clue: 'DICO «IL DADO». QUALE NOME FINISCE CON O?'
+      clueMarks: [RAN<A>, TOP<O>]
+      explanation: 'TOPO FINISCE CON O: IL TOPO. CON RANA SI USA «LA».'
+      signs: { IL: articolo, TOPO: nome }
     - id: 108
       type: choice
       instruction: choose-noun
@@ -102,9 +232,12 @@ levels:
       options: [BALENA, DELFINO]
       pictures: { BALENA: whale, DELFINO: dolphin }
       answer: BALENA
-      hint: ending-one
+      hint: try-nouns
       wrongHints: { DELFINO: la-for }
-      explanation: SI DICE LA BALENA. CON DELFINO SI USA «IL».
+      clue: 'BALENA, DELFINO: QUALE FINISCE CON A?'
+      clueMarks: [BALEN<A>, DELFIN<O>]
+      explanation: 'BALENA FINISCE CON A: LA BALENA. CON DELFINO SI USA «IL».'
+      signs: { LA: articolo, BALENA: nome }
     - id: 109
       type: choice
       instruction: choose-noun
@@ -112,9 +245,12 @@ levels:
       options: [PIZZA, POMODORO, CAROTA]
       pictures: { PIZZA: pizza, POMODORO: tomato, CAROTA: carrot }
       answer: POMODORO
-      hint: ending-one
+      hint: try-nouns
       wrongHints: { PIZZA: il-for, CAROTA: il-for }
-      explanation: SI DICE IL POMODORO. CON PIZZA E CAROTA SI USA «LA».
+      clue: 'PIZZA FINISCE CON A. QUALE NOME FINISCE CON O?'
+      clueMarks: [PIZZ<A>, POMODOR<O>, CAROT<A>]
+      explanation: 'POMODORO FINISCE CON O: SI DICE IL POMODORO.'
+      signs: { IL: articolo, POMODORO: nome }
     - id: 110
       type: sort
       instruction: sort-article
@@ -134,7 +270,10 @@ levels:
       answer: [LIBRO, LETTO]
       hint: ending-one
       wrongHints: { LIBRO: la-for, MATITA: il-for, LETTO: la-for, PORTA: il-for }
-      explanation: IL LIBRO, IL LETTO. LA MATITA, LA PORTA.
+      clue: LIBRO FINISCE CON O, COME DADO. E MATITA?
+      clueMarks: [LIBR<O>, MATIT<A>]
+      explanation: 'CON LA O: IL LIBRO, IL LETTO. CON LA A: LA MATITA, LA PORTA.'
+      signs: { LIBRO: nome, MATITA: nome }
     - id: 111
       type: sort
       instruction: sort-article
@@ -147,7 +286,10 @@ levels:
       answer: [LUPO]
       hint: ending-one
       wrongHints: { CAPRA: il-for, LUPO: la-for, FOCA: il-for, PECORA: il-for }
-      explanation: IL LUPO. LA CAPRA, LA FOCA, LA PECORA.
+      clue: CAPRA FINISCE CON A, COME LUNA. E LUPO?
+      clueMarks: [CAPR<A>, LUP<O>]
+      explanation: 'CON LA O: IL LUPO. CON LA A: LA CAPRA, LA FOCA, LA PECORA.'
+      signs: { LUPO: nome, CAPRA: nome }
     - id: 112
       type: sort
       instruction: sort-article
@@ -167,7 +309,10 @@ levels:
       answer: [REGALO, TAMBURO, BISCOTTO]
       hint: ending-one
       wrongHints: { REGALO: la-for, TAMBURO: la-for, TORTA: il-for, BISCOTTO: la-for }
-      explanation: IL REGALO, IL TAMBURO, IL BISCOTTO. LA TORTA.
+      clue: REGALO FINISCE CON O, COME DADO. E TORTA?
+      clueMarks: [REGAL<O>, TORT<A>]
+      explanation: TORTA FINISCE CON A E VUOLE «LA». I NOMI IN O VOGLIONO «IL».
+      signs: { REGALO: nome, TORTA: nome }
   2:
     - id: 201
       type: gapDrag
@@ -179,7 +324,10 @@ levels:
       answer: I
       hint: ending-many
       wrongHints: { LE: le-for, IL: number }
+      clue: UNO SOLO È «IL TOPO». E SE SONO TRE?
+      clueMarks: [TOP<I>]
       explanation: I TOPI SONO TANTI. SI DICE IL TOPO, I TOPI.
+      signs: { I: articolo, TOPI: nome }
     - id: 202
       type: gapDrag
       instruction: gap-article
@@ -190,7 +338,10 @@ levels:
       answer: LE
       hint: ending-many
       wrongHints: { I: i-for, LA: number }
+      clue: UNA SOLA È «LA ROSA». E SE SONO TRE?
+      clueMarks: [ROS<E>]
       explanation: LE ROSE SONO TANTE. SI DICE LA ROSA, LE ROSE.
+      signs: { LE: articolo, ROSE: nome }
     - id: 203
       type: gapDrag
       instruction: gap-article
@@ -201,7 +352,10 @@ levels:
       answer: I
       hint: ending-many
       wrongHints: { IL: number, LE: le-for }
+      clue: UNO SOLO È «IL GUFO». E SE SONO DUE?
+      clueMarks: [GUF<I>]
       explanation: I GUFI SONO DUE. SI DICE IL GUFO, I GUFI.
+      signs: { I: articolo, GUFI: nome }
     - id: 204
       type: gapDrag
       instruction: gap-article
@@ -212,7 +366,10 @@ levels:
       answer: LE
       hint: ending-many
       wrongHints: { LA: number, I: i-for }
+      clue: UNA SOLA È «LA STELLA». E SE SONO TANTE?
+      clueMarks: [STELL<E>]
       explanation: LE STELLE SONO TANTE. SI DICE LA STELLA, LE STELLE.
+      signs: { LE: articolo, STELLE: nome }
     - id: 205
       type: gapDrag
       instruction: gap-article
@@ -223,7 +380,10 @@ levels:
       answer: I
       hint: ending-many
       wrongHints: { LE: le-for, IL: number }
+      clue: UNO SOLO È «IL FUNGO». E SE SONO TANTI?
+      clueMarks: [FUNGH<I>]
       explanation: I FUNGHI SONO TANTI. SI DICE IL FUNGO, I FUNGHI.
+      signs: { I: articolo, FUNGHI: nome }
     - id: 206
       type: gapDrag
       instruction: gap-article
@@ -234,7 +394,10 @@ levels:
       answer: LE
       hint: ending-many
       wrongHints: { LA: number, I: i-for }
+      clue: UNA SOLA È «LA CANDELA». E SE SONO TRE?
+      clueMarks: [CANDEL<E>]
       explanation: LE CANDELE SONO TRE. SI DICE LA CANDELA, LE CANDELE.
+      signs: { LE: articolo, CANDELE: nome }
     - id: 207
       type: choice
       instruction: choose-noun
@@ -242,9 +405,12 @@ levels:
       options: [PULCINI, GALLINE, GALLO]
       pictures: { PULCINI: front-facing-baby-chick x3, GALLINE: chicken x3, GALLO: rooster }
       answer: PULCINI
-      hint: ending-many
+      hint: try-nouns
       wrongHints: { GALLINE: i-for, GALLO: number }
-      explanation: SI DICE I PULCINI. INVECE SI DICE LE GALLINE, IL GALLO.
+      clue: 'DICO «I DADI». QUALE NOME FINISCE COME «DADI»?'
+      clueMarks: [PULCIN<I>, GALLIN<E>, GALL<O>]
+      explanation: 'PULCINI FINISCE CON I, COME DADI: SI DICE I PULCINI.'
+      signs: { I: articolo, PULCINI: nome }
     - id: 208
       type: choice
       instruction: choose-noun
@@ -252,9 +418,12 @@ levels:
       options: [POMODORI, PERA, FRAGOLE]
       pictures: { POMODORI: tomato x3, PERA: pear, FRAGOLE: strawberry x3 }
       answer: FRAGOLE
-      hint: ending-many
+      hint: try-nouns
       wrongHints: { POMODORI: le-for, PERA: number }
-      explanation: SI DICE LE FRAGOLE. INVECE SI DICE I POMODORI, LA PERA.
+      clue: 'DICO «LE MELE». QUALE NOME FINISCE COME «MELE»?'
+      clueMarks: [POMODOR<I>, PER<A>, FRAGOL<E>]
+      explanation: 'FRAGOLE FINISCE CON E. SONO TANTE: SI DICE LE FRAGOLE.'
+      signs: { LE: articolo, FRAGOLE: nome }
     - id: 209
       type: choice
       instruction: choose-noun
@@ -262,13 +431,16 @@ levels:
       options: [CAPPELLI, SCARPE, SCIARPA]
       pictures: { CAPPELLI: billed-cap x2, SCARPE: running-shoe x2, SCIARPA: scarf }
       answer: SCARPE
-      hint: ending-many
+      hint: try-nouns
       wrongHints: { CAPPELLI: le-for, SCIARPA: number }
-      explanation: SI DICE LE SCARPE. INVECE SI DICE I CAPPELLI, LA SCIARPA.
+      clue: 'DICO «LE CASE». QUALE NOME FINISCE COME «CASE»?'
+      clueMarks: [CAPPELL<I>, SCARP<E>, SCIARP<A>]
+      explanation: 'SCARPE FINISCE CON E. SONO DUE: SI DICE LE SCARPE.'
+      signs: { LE: articolo, SCARPE: nome }
     - id: 210
       type: sort
       instruction: sort-article
-      prompt: I O LE?
+      prompt: I OPPURE LE?
       say: I, come i dadi? Oppure le, come le mele?
       groups: [I DADI, LE MELE]
       options: [GATTI, RANE, CAVALLI, ZEBRE]
@@ -284,11 +456,14 @@ levels:
       answer: [GATTI, CAVALLI]
       hint: ending-many
       wrongHints: { GATTI: le-for, RANE: i-for, CAVALLI: le-for, ZEBRE: i-for }
-      explanation: I GATTI, I CAVALLI. LE RANE, LE ZEBRE.
+      clue: GATTI FINISCE CON I, COME DADI. E RANE?
+      clueMarks: [GATT<I>, RAN<E>]
+      explanation: 'CON LA I: I GATTI, I CAVALLI. CON LA E: LE RANE, LE ZEBRE.'
+      signs: { GATTI: nome, RANE: nome }
     - id: 211
       type: sort
       instruction: sort-article
-      prompt: I O LE?
+      prompt: I OPPURE LE?
       say: I, come i dadi? Oppure le, come le mele?
       groups: [I DADI, LE MELE]
       options: [BANANE, CAROTE, GELATI, PERE]
@@ -304,11 +479,14 @@ levels:
       answer: [GELATI]
       hint: ending-many
       wrongHints: { BANANE: i-for, CAROTE: i-for, GELATI: le-for, PERE: i-for }
-      explanation: I GELATI. LE BANANE, LE CAROTE, LE PERE.
+      clue: BANANE FINISCE CON E, COME MELE. E GELATI?
+      clueMarks: [BANAN<E>, GELAT<I>]
+      explanation: 'CON LA I: I GELATI. CON LA E: LE BANANE, LE CAROTE, LE PERE.'
+      signs: { GELATI: nome, BANANE: nome }
     - id: 212
       type: sort
       instruction: sort-article
-      prompt: I O LE?
+      prompt: I OPPURE LE?
       say: I, come i dadi? Oppure le, come le mele?
       groups: [I DADI, LE MELE]
       options: [TRENI, BARCHE, RAZZI, TRATTORI]
@@ -324,7 +502,10 @@ levels:
       answer: [TRENI, RAZZI, TRATTORI]
       hint: ending-many
       wrongHints: { TRENI: le-for, BARCHE: i-for, RAZZI: le-for, TRATTORI: le-for }
-      explanation: I TRENI, I RAZZI, I TRATTORI. LE BARCHE.
+      clue: TRENI FINISCE CON I, COME DADI. E BARCHE?
+      clueMarks: [TREN<I>, BARCH<E>]
+      explanation: 'CON LA I: I TRENI, I RAZZI, I TRATTORI. CON LA E: LE BARCHE.'
+      signs: { TRENI: nome, BARCHE: nome }
   3:
     - id: 301
       type: gapDrag
@@ -336,7 +517,10 @@ levels:
       answer: LA
       hint: two-steps
       wrongHints: { IL: il-for, I: number, LE: number }
+      clue: SE SONO TANTE DICO «LE PERE». E UNA SOLA?
+      clueMarks: [PER<A>]
       explanation: LA PERA È UNA SOLA. PERA FINISCE CON A.
+      signs: { LA: articolo, PERA: nome }
     - id: 302
       type: gapDrag
       instruction: gap-article
@@ -347,7 +531,10 @@ levels:
       answer: IL
       hint: two-steps
       wrongHints: { LA: la-for, I: number, LE: number }
+      clue: SE SONO TANTI DICO «I CONIGLI». E UNO SOLO?
+      clueMarks: [CONIGLI<O>]
       explanation: IL CONIGLIO È UNO SOLO. CONIGLIO FINISCE CON O.
+      signs: { IL: articolo, CONIGLIO: nome }
     - id: 303
       type: gapDrag
       instruction: gap-article
@@ -358,7 +545,10 @@ levels:
       answer: LE
       hint: two-steps
       wrongHints: { IL: number, LA: number, I: i-for }
+      clue: UNA SOLA È «LA FARFALLA». E SE SONO TRE?
+      clueMarks: [FARFALL<E>]
       explanation: LE FARFALLE SONO TANTE. FARFALLE FINISCE CON E.
+      signs: { LE: articolo, FARFALLE: nome }
     - id: 304
       type: gapDrag
       instruction: gap-article
@@ -369,7 +559,10 @@ levels:
       answer: I
       hint: two-steps
       wrongHints: { IL: number, LA: number, LE: le-for }
+      clue: UNO SOLO È «IL REGALO». E SE SONO TRE?
+      clueMarks: [REGAL<I>]
       explanation: I REGALI SONO TANTI. REGALI FINISCE CON I.
+      signs: { I: articolo, REGALI: nome }
     - id: 305
       type: gapDrag
       instruction: gap-article
@@ -380,7 +573,10 @@ levels:
       answer: IL
       hint: two-steps
       wrongHints: { LA: la-for, I: number, LE: number }
+      clue: SE SONO TANTI DICO «I TELEFONI». E UNO SOLO?
+      clueMarks: [TELEFON<O>]
       explanation: IL TELEFONO È UNO SOLO. TELEFONO FINISCE CON O.
+      signs: { IL: articolo, TELEFONO: nome }
     - id: 306
       type: gapDrag
       instruction: gap-article
@@ -391,7 +587,10 @@ levels:
       answer: I
       hint: two-steps
       wrongHints: { IL: number, LA: number, LE: le-for }
+      clue: UNO SOLO È «IL DELFINO». E SE SONO DUE?
+      clueMarks: [DELFIN<I>]
       explanation: I DELFINI SONO DUE. DELFINI FINISCE CON I.
+      signs: { I: articolo, DELFINI: nome }
     - id: 307
       type: gapDrag
       instruction: gap-article
@@ -402,7 +601,10 @@ levels:
       answer: LA
       hint: two-steps
       wrongHints: { IL: il-for, I: number, LE: number }
+      clue: PALLA FINISCE COME LUNA, ED È UNA SOLA.
+      clueMarks: [PALL<A>]
       explanation: LA PALLA È UNA SOLA. PALLA FINISCE CON A.
+      signs: { LA: articolo, PALLA: nome }
     - id: 308
       type: choice
       instruction: choose-article
@@ -413,7 +615,10 @@ levels:
       answer: LE
       hint: two-steps
       wrongHints: { IL: number, LA: number, I: i-for }
+      clue: UNA SOLA È «LA MATITA». E SE SONO TANTE?
+      clueMarks: [MATIT<E>]
       explanation: LE MATITE SONO TANTE. MATITE FINISCE CON E.
+      signs: { LE: articolo, MATITE: nome }
     - id: 309
       type: choice
       instruction: choose-article
@@ -424,7 +629,10 @@ levels:
       answer: I
       hint: two-steps
       wrongHints: { IL: number, LA: number, LE: le-for }
+      clue: UNO SOLO È «IL BISCOTTO». E SE SONO TANTI?
+      clueMarks: [BISCOTT<I>]
       explanation: I BISCOTTI SONO TANTI. BISCOTTI FINISCE CON I.
+      signs: { I: articolo, BISCOTTI: nome }
     - id: 310
       type: choice
       instruction: choose-article
@@ -435,7 +643,10 @@ levels:
       answer: LA
       hint: two-steps
       wrongHints: { IL: il-for, I: number, LE: number }
+      clue: SE SONO TANTE DICO «LE CHITARRE». E UNA SOLA?
+      clueMarks: [CHITARR<A>]
       explanation: LA CHITARRA È UNA SOLA. CHITARRA FINISCE CON A.
+      signs: { LA: articolo, CHITARRA: nome }
     - id: 311
       type: choice
       instruction: choose-article
@@ -446,7 +657,10 @@ levels:
       answer: IL
       hint: two-steps
       wrongHints: { LA: la-for, I: number, LE: number }
+      clue: SE SONO TANTI DICO «I CASTELLI». E UNO SOLO?
+      clueMarks: [CASTELL<O>]
       explanation: IL CASTELLO È UNO SOLO. CASTELLO FINISCE CON O.
+      signs: { IL: articolo, CASTELLO: nome }
     - id: 312
       type: choice
       instruction: choose-article
@@ -457,4 +671,7 @@ levels:
       answer: LE
       hint: two-steps
       wrongHints: { IL: number, LA: number, I: i-for }
+      clue: UNA SOLA È «LA NUVOLA». E SE SONO TRE?
+      clueMarks: [NUVOL<E>]
       explanation: LE NUVOLE SONO TANTE. NUVOLE FINISCE CON E.
+      signs: { LE: articolo, NUVOLE: nome }

@@ -1,5 +1,6 @@
 import { answersOf, parsePicture } from '../items'
-import { GAP, type Grade } from '../types'
+import { isGapFill } from '../itemTypes'
+import { GAP, type Grade, type Item, type ItemType } from '../types'
 import { outside, tooLong, when, type ItemRule } from './rule'
 
 /** How many characters fit on the smallest phone. Grade 1's capitals are wider. */
@@ -15,6 +16,14 @@ const LIMITS = {
   labelWithPicture: [15, 8],
   explanation: [90, 60],
   rule: [200, 130],
+  clue: [66, 48],
+  // After a miss on a two-answer item, the bubble holds the hint too.
+  clueOfTwoAnswers: [54, 42],
+  lapis: [80, 60],
+  show: [75, 40],
+  term: [32, 18],
+  test: [60, 40],
+  rowExample: [56, 30],
 } as const
 const LINE = 28
 const MOST_LINES = 3
@@ -24,11 +33,9 @@ export const limitOf = (name: keyof typeof LIMITS, grade: Grade): number => LIMI
 const longestOf = (texts: string[]): number => Math.max(0, ...texts.map((text) => text.length))
 
 export const promptFits: ItemRule = (item, { grade }) => {
-  const kind = item.type === 'gapDrag' ? 'gapPrompt' : 'prompt'
-  const shown =
-    item.type === 'gapDrag'
-      ? item.promptIt.replaceAll(GAP, '_'.repeat(longestOf(item.options) + 2))
-      : item.promptIt
+  const kind = isGapFill(item) ? 'gapPrompt' : 'prompt'
+  const gap = '_'.repeat(item.labels ? 4 : longestOf(item.options) + 2)
+  const shown = isGapFill(item) ? item.promptIt.replaceAll(GAP, gap) : item.promptIt
   const lines = shown.split('\n').reduce((sum, line) => sum + Math.ceil(line.length / LINE), 0)
   return [
     ...tooLong(
@@ -43,38 +50,41 @@ export const promptFits: ItemRule = (item, { grade }) => {
   ]
 }
 
-export const optionsFit: ItemRule = (item, { grade }) => {
-  const { options } = item
-  const each = (limit: number): string[] => options.flatMap((option) => tooLong('option', option, limit))
-  const sortText = (kind: 'card' | 'label') => (text: string) =>
-    tooLong(kind, text, limitOf(item.pictures?.[text] ? `${kind}WithPicture` : kind, grade))
-  switch (item.type) {
-    case 'trueFalse':
-      return []
-    case 'choice':
-      return [
-        ...outside('options', options.length, 2, 4),
-        ...each(options.length === 2 ? 70 : options.length === 3 ? 48 : limitOf('oneOfFourChoices', grade)),
-      ]
-    case 'gapDrag':
-      return [...outside('tiles', options.length, 2, 4), ...each(22)]
-    case 'syllable':
-      return [...outside('tiles', options.length, 2, 5), ...outside('slots', answersOf(item).length, 1, 4)]
-    case 'tapWord':
-      return [
-        ...outside('tiles', options.length, 2, 10),
-        ...each(26),
-        ...tooLong('the row of tiles', options.join(''), 64),
-      ]
-    case 'sort':
-      return [
-        ...outside('cards', options.length, 4, 4),
-        ...outside('cards in the first group', answersOf(item).length, 1, 3),
-        ...options.flatMap(sortText('card')),
-        ...(item.groups ?? []).flatMap(sortText('label')),
-      ]
-  }
+const eachFits = (options: string[], limit: number): string[] =>
+  options.flatMap((option) => tooLong('option', option, limit))
+
+const OPTIONS_FIT: Record<ItemType, (item: Item, grade: Grade) => string[]> = {
+  trueFalse: () => [],
+  choice: ({ options }, grade) => [
+    ...outside('options', options.length, 2, 4),
+    ...eachFits(
+      options,
+      options.length === 2 ? 70 : options.length === 3 ? 48 : limitOf('oneOfFourChoices', grade),
+    ),
+  ],
+  gapDrag: ({ options }) => [...outside('tiles', options.length, 2, 4), ...eachFits(options, 22)],
+  syllable: (item) => [
+    ...outside('tiles', item.options.length, 2, 5),
+    ...outside('slots', answersOf(item).length, 1, 4),
+  ],
+  tapWord: ({ options }) => [
+    ...outside('tiles', options.length, 2, 10),
+    ...eachFits(options, 26),
+    ...tooLong('the row of tiles', options.join(''), 64),
+  ],
+  sort: (item, grade) => {
+    const fits = (kind: 'card' | 'label') => (text: string) =>
+      tooLong(kind, text, limitOf(item.pictures?.[text] ? `${kind}WithPicture` : kind, grade))
+    return [
+      ...outside('cards', item.options.length, 4, 4),
+      ...outside('cards in the first group', answersOf(item).length, 1, 3),
+      ...item.options.flatMap(fits('card')),
+      ...(item.groups ?? []).flatMap(fits('label')),
+    ]
+  },
 }
+
+export const optionsFit: ItemRule = (item, { grade }) => OPTIONS_FIT[item.type](item, grade)
 
 export const picturesFit: ItemRule = (item) => {
   const copies = (picture: string, most: number): string[] => {

@@ -1,4 +1,5 @@
 import { answersOf } from '../items'
+import { isStatement } from '../itemTypes'
 import type { Item } from '../types'
 import { when, type ItemRule, type Rule } from './rule'
 import { hintKeysOf, isChoiceOrGap, lower, nameOf, quote, quotedIn, wordsOf, wrongOptions } from './text'
@@ -31,7 +32,7 @@ export const keyIsNotUsuallyLongest: Rule<Item[]> = (items) => {
 
 /** Between 40% and 60%, with more room for a small set. */
 export const halfAreTrue: Rule<Item[]> = (items) => {
-  const statements = items.filter((item) => item.type === 'trueFalse')
+  const statements = items.filter(isStatement)
   const right = statements.filter((item) => item.answer === 'Vero').length
   return when(
     Math.abs(right - statements.length / 2) > Math.max(1.5, statements.length / 10),
@@ -54,15 +55,20 @@ function mentions(hint: string, option: string, answers: string[]): boolean {
   return names(hint, option, false) || telling.some((stem) => stemsOf(hint).includes(stem))
 }
 
+/** The answers that a text singles out: it names them, and no other option. */
+export function answersNamedIn(text: string, item: Item): string[] {
+  const named = answersOf(item).filter((answer) => names(text, answer, !isChoiceOrGap(item)))
+  const wrong = wrongOptions(item)
+  return wrong.length > 0 && !wrong.some((option) => mentions(text, option, named)) ? named : []
+}
+
 export const hintsKeepTheAnswer: ItemRule = (item, { strings }) =>
-  item.type === 'trueFalse'
+  isStatement(item)
     ? []
     : [...new Set(hintKeysOf(item))].flatMap((key) => {
-        const hint = strings[key] ?? ''
-        const named = answersOf(item).filter((answer) => names(hint, answer, !isChoiceOrGap(item)))
-        const wrong = wrongOptions(item)
+        const named = answersNamedIn(strings[key] ?? '', item)
         return when(
-          named.length > 0 && wrong.length > 0 && !wrong.some((option) => mentions(hint, option, named)),
+          named.length > 0,
           `hint "${nameOf(key)}" names the answer ${quote(named)} and no other option`,
         )
       })

@@ -1,10 +1,12 @@
 import { item, strings } from '../testing/samples'
 import * as answers from './answers'
 import { articlesAgree } from './articles'
+import * as clues from './clues'
 import * as frame from './frame'
 import { hintsKeepTheAnswer, keyIsNotGlaring } from './giveaways'
 import * as labels from './labels'
 import { loadLexicon } from './lexicon'
+import { marksMatchWords } from './marks'
 import * as references from './references'
 import { misspellingsAreAllowed, spellingIsRight } from './spelling'
 import { syllablesFollowRules } from './syllables'
@@ -49,6 +51,17 @@ const genders = (answer) => sort(['Maschile', 'Femminile'], ['il libro', 'mela',
 const roles = (hintKey) => choice(['Soggetto', 'Predicato verbale'], 'Soggetto', { hintKey })
 const asked = (word, options, answer) => choice(options, answer, { promptIt: `Guarda «${word}».` })
 const gradeOne = { grade: 1, promptIt: 'ADA ___ SETE.', options: ['HA', 'a'], explanationIt: 'ADA HA SETE.' }
+const clue = (clueIt, more = {}) => ({ clueIt, ...more })
+const marked = (clueMarks, more = {}) => ({ clueMarks, ...more })
+const labelled = (more) => ({
+  labels: true,
+  promptIt: 'Ada ___ ride ___',
+  sayIt: 'Ada ride.',
+  options: ['soggetto', 'predicato'],
+  ...more,
+})
+const inWord = { promptIt: 'Il ga___o', options: ['t', 'tt'], answer: ['tt'] }
+const laughs = tap('Ada ride', ['Ada', 'ride'], ['ride'])
 
 // prettier-ignore
 const examples = [
@@ -66,6 +79,26 @@ const examples = [
   [answers.tileNeverRightAndWrong, tap('', ['Il', 're', 'il'], ['Il', 'il']), tap('', ['Il', 're', 'il'], ['Il']), 'tile "il"'],
   [answers.wrongHintsNameMistakes, { wrongHints: { a: 'one' } }, { wrongHints: { ha: 'one' } }, 'not a wrong option'],
   [answers.wrongHintsNameMistakes, { wrongHints: { a: 'one' } }, { wrongHints: { a: 'g3-h.hint.try' } }, 'same as the strategy hint'],
+
+  [answers.fieldsSuitType, labelled(), labelled({ options: ['soggetto', 'azione'] }), 'signs for tiles'],
+  [answers.fieldsSuitType, labelled(), labelled({ promptIt: '___ Ada ___ ride' }), 'a gap after each part'],
+
+  [clues.clueFits, clue('«Ada aveva una palla»: si può dire?'), {}, 'has no clue'],
+  [clues.clueFits, clue(long(55).replaceAll('aa', 'a '), { options: ['ha', 'a', 'ho'] }), clue(long(55)), 'at most 54'],
+  [clues.clueFits, clue('CHI HA SETE?', gradeOne), clue('Chi ha sete?', gradeOne), 'capitals'],
+  [clues.clueFits, clue('Ada ___ una palla?'), clue('Ada → palla'), 'symbol'],
+  [clues.clueFits, clue('Ada possiede la palla?'), clue('Ada posiede la palla?'), '"posiede"'],
+  [clues.clueKeepsTheAnswer, clue('«Ha» oppure «a»?'), clue('Serve «ha».'), 'names the answer "ha"'],
+  [clues.clueKeepsTheAnswer, clue('Il suono è lungo?', inWord), clue('Senti: gat-to.', inWord), '"gatto"'],
+  [clues.clueKeepsTheAnswer, clue('Comincia con «ca».', { ...tiles('ro-sa'), options: ['ro', 'sa', 'ca'] }), clue('Dillo: ro-sa.', tiles('ro-sa')), '"rosa"'],
+  [clues.clueKeepsTheAnswer, clue('È vero?', { type: 'trueFalse' }), clue('Quindi è falso.', { type: 'trueFalse' }), 'whether it is true'],
+  [clues.marksKeepTheAnswer, marked(['Ada'], laughs), marked(['ride'], laughs), 'answer alone'],
+  [clues.marksKeepTheAnswer, marked(['Ada', 'ride'], laughs), { ...laughs, look: ['rid<e>'] }, 'answer alone'],
+  [clues.marksKeepTheAnswer, marked(['festa'], asked('festa', ['fe-sta', 'fes-ta'], 'fe-sta')), marked(['fe-sta'], asked('festa', ['fe-sta', 'fes-ta'], 'fe-sta')), 'answer alone'],
+  [clues.marksKeepTheAnswer, marked(['Ada'], choice(['Ada ride.', 'Leo.'], 'Ada ride.')), marked(['Ada ride'], choice(['Ada ride.', 'Leo.'], 'Ada ride.')), 'answer alone'],
+  [marksMatchWords, { look: ['palla'] }, { look: ['ha'] }, 'look names "ha"'],
+  [marksMatchWords, marked(['pall<a>', 'ha']), marked(['pal']), 'clueMarks names "pal"'],
+  [marksMatchWords, { signs: { 'Ada ha': 'verbo' } }, { signs: { aveva: 'verbo' } }, 'signs names "aveva"'],
 
   [references.keysExist, {}, { hintKey: 'g3-h.hint.lost' }, 'hint "lost"'],
   [references.keysExist, {}, { instructionKey: 'instruction.lost' }, 'instruction "lost"'],

@@ -1,4 +1,5 @@
 import { answersOf } from '../items'
+import { isChoice } from '../itemTypes'
 import type { Item } from '../types'
 import type { Lexicon, NounForm, VerbForm } from './lexicon'
 import { when, type ItemRule } from './rule'
@@ -38,7 +39,7 @@ function claimsOf(item: Item): [text: string, label: string][] {
   const { groups } = item
   if (groups) return item.options.map((card) => [card, groups[keys.includes(card) ? 0 : 1]])
   const [quoted, ...others] = quotedIn(item.promptIt)
-  return item.type === 'choice' && quoted && others.length === 0 ? [[quoted, keys.join()]] : []
+  return isChoice(item) && quoted && others.length === 0 ? [[quoted, keys.join()]] : []
 }
 
 function contradicts(word: string, label: string, lexicon: Lexicon): boolean {
@@ -57,7 +58,7 @@ export const labelsMatchLexicon: ItemRule = (item, { lexicon }) =>
 
 /** Where the options are infinitives and one of them owns the quoted form, that one is the key. */
 export const infinitiveMatchesLexicon: ItemRule = (item, { lexicon }) =>
-  item.type === 'choice'
+  isChoice(item)
     ? claimsOf(item).flatMap(([text, key]) => {
         const owners = lexicon.verbForms(text).map(({ infinitive }) => infinitive)
         const owner = item.options.find((option) => owners.includes(lower(option)))

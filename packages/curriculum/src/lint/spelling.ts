@@ -1,5 +1,6 @@
 import { solvedPrompt } from '../gaps'
 import { answersOf } from '../items'
+import { buildsWord, isStatement } from '../itemTypes'
 import { ACCEPTED_WORDS, type Lexicon } from './lexicon'
 import { when, type ItemRule } from './rule'
 import { hasGapInWord, lower, quotedIn, wordsOf } from './text'
@@ -44,11 +45,11 @@ export function misspeltIn(texts: string[], lexicon: Lexicon, allowed: string[] 
 
 /** Wrong options are checked too: a child may see a misspelling only where the item declares one. */
 export const spellingIsRight: ItemRule = (item, { lexicon }) => {
-  const tilesAreParts = item.type === 'syllable' || hasGapInWord(item)
+  const tilesAreParts = buildsWord(item) || hasGapInWord(item)
   const shown = [
     solvedPrompt(item),
     ...(item.groups ?? []),
-    ...(item.type === 'syllable' ? [answersOf(item).join('')] : []),
+    ...(buildsWord(item) ? [answersOf(item).join('')] : []),
     ...(tilesAreParts ? [] : item.options.map((option) => (option.length > 3 ? option : `«${option}»`))),
   ]
   const told = [item.explanationIt, item.sayIt ?? '']
@@ -68,8 +69,5 @@ export const misspellingsAreAllowed: ItemRule = (item, { grade }) =>
       ![item.promptIt, ...item.options].some((shown) => lower(shown).includes(lower(text))),
       `misspelt names "${text}", which the item does not show`,
     ),
-    ...when(
-      grade === 1 || item.type === 'trueFalse',
-      `grade 1 and trueFalse never show a misspelling: "${text}"`,
-    ),
+    ...when(grade === 1 || isStatement(item), `grade 1 and trueFalse never show a misspelling: "${text}"`),
   ])

@@ -1,4 +1,5 @@
 import { answersOf } from '../items'
+import { buildsWord } from '../itemTypes'
 import { when, type ItemRule } from './rule'
 import { lower, rightTextsOf } from './text'
 
@@ -49,10 +50,10 @@ function wrongCountsIn(text: string): string[] {
 export const syllablesFollowRules: ItemRule = (item, { strings }) => {
   if (!/sillab/i.test([strings[item.instructionKey], strings[`${item.topicId}.title`], item.promptIt].join()))
     return []
-  const texts = item.type === 'sort' ? [item.explanationIt] : rightTextsOf(item)
+  const texts = item.groups ? [item.explanationIt] : rightTextsOf(item)
   return [
     ...new Set([
-      ...(item.type === 'syllable' ? wrongSplit(answersOf(item)) : []),
+      ...(buildsWord(item) ? wrongSplit(answersOf(item)) : []),
       ...texts.flatMap((text) => [...wrongSplitsIn(text), ...wrongCountsIn(text)]),
     ]),
   ]

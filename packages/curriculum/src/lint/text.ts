@@ -1,6 +1,8 @@
 import { solvedPrompt } from '../gaps'
 import { answersOf } from '../items'
+import { buildsWord, isChoice, traitsOf } from '../itemTypes'
 import { GAP, type Item } from '../types'
+import { when } from './rule'
 
 export const lower = (text: string): string => text.toLowerCase()
 
@@ -42,10 +44,23 @@ export const hasGapInWord = (item: Item): boolean =>
 /** The texts that an item presents as good Italian. A false statement may hold a mistake. */
 export function rightTextsOf(item: Item): string[] {
   const asked = item.answer === 'Falso' ? [] : [solvedPrompt(item), item.sayIt ?? '']
-  const keys = item.type === 'choice' && !hasGapInWord(item) ? answersOf(item) : []
-  return [...asked, ...keys, ...(item.type === 'sort' ? item.options : []), item.explanationIt]
+  const keys = isChoice(item) && !hasGapInWord(item) ? answersOf(item) : []
+  return [...asked, ...keys, ...(item.groups ? item.options : []), item.explanationIt]
 }
 
-export const isChoiceOrGap = (item: Item): boolean => item.type === 'choice' || item.type === 'gapDrag'
+export const isChoiceOrGap = (item: Item): boolean => traitsOf(item).gaps === 'answers'
 
 export const quote = (texts: string[]): string => texts.map((text) => `"${text}"`).join(', ')
+
+/** The words that the child completes or builds, as they are written once the item is solved. */
+export function solvedWords(item: Item): string[] {
+  const given = wordsOf(item.promptIt)
+  const built = buildsWord(item) ? answersOf(item).join('') : solvedPrompt(item)
+  return wordsOf(built).filter((word) => !given.includes(word))
+}
+
+export const unreadable = (name: string, text: string): string[] =>
+  when(
+    /[→←⇒=+<>/*_|&]/.test(text.replaceAll(GAP, '')),
+    `${name} has a symbol that a voice cannot read: "${text}"`,
+  )

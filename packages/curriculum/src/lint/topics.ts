@@ -17,11 +17,8 @@ function textsOf({ topic, strings }: TopicUnderTest, kind: 'hint' | 'instruction
 export const cardFits: TopicRule = ({ topic, pictures }) => [
   ...when(sentencesOf(topic.explanationIt).length > 3, 'rule has more than 3 sentences'),
   ...tooLong('rule', topic.explanationIt, limitOf('rule', topic.grade)),
-  ...tooLong('example', topic.exampleIt, 70),
   ...unknownPicture(topic.picture, pictures),
-  ...(topic.grade === 1
-    ? [...notInCapitals('rule', topic.explanationIt), ...notInCapitals('example', topic.exampleIt)]
-    : []),
+  ...(topic.grade === 1 ? notInCapitals('rule', topic.explanationIt) : []),
 ]
 
 export const instructionsAreShort: TopicRule = ({ items, strings }) =>
@@ -49,7 +46,7 @@ export const topicTextsAreItalian: TopicRule = ({ topic, items, strings, lexicon
     topic.titleKey,
     ...items.flatMap((item) => [item.instructionKey, ...hintKeysOf(item)]),
   ])
-  const texts = [topic.explanationIt, topic.exampleIt, ...[...keys].map((key) => strings[key] ?? '')]
+  const texts = [topic.explanationIt, ...[...keys].map((key) => strings[key] ?? '')]
   return [
     ...misspeltIn(texts, lexicon),
     ...texts.flatMap((text) => [...wrongArticlesIn(text, lexicon), ...wrongPersonsIn(text, lexicon)]),

@@ -25,17 +25,32 @@ export const stonesDiffer: Rule<Pick<Curriculum, 'topics'>> = ({ topics }) =>
     )
   })
 
+export const topicsRestOnEarlierOnes: Rule<Pick<Curriculum, 'topics'>> = ({ topics }) =>
+  topics.flatMap(({ id, restsOn }, index) =>
+    restsOn
+      .filter((base) => !topics.slice(0, index).some((earlier) => earlier.id === base))
+      .map((base) => `${id} rests on "${base}", which is not an earlier topic`),
+  )
+
+/** A clue that fits two items is only a hint. */
+export const cluesDiffer: Rule<Item[]> = (items) =>
+  repeated(items.flatMap(({ clueIt }) => clueIt || [])).map((clue) => `two items have the clue "${clue}"`)
+
 /** An item repeats another if a child sees the same thing, or meets its sentence twice in a topic. */
 function signaturesOf(item: Item, strings: Record<string, string>): string[] {
   const asked = [item.promptIt, item.picture, item.sayIt]
   const whole = [strings[item.instructionKey], ...asked, [...item.options].sort()]
   const bareQuestion = /^[^«_]*\?$/.test(item.promptIt) && sentencesOf(item.promptIt).length === 1
-  const hasSentence = item.type !== 'sort' && item.promptIt.includes(' ') && !bareQuestion
+  const hasSentence = !item.groups && item.promptIt.includes(' ') && !bareQuestion
   return [whole, ...(hasSentence ? [[item.topicId, ...asked]] : [])].map((parts) => JSON.stringify(parts))
 }
 
 /** Item id → the id of the earlier item or demo that it repeats. */
-export function findRepeats({ items, demos, strings }: Omit<Curriculum, 'topics'>): Map<string, string> {
+export function findRepeats({
+  items,
+  demos,
+  strings,
+}: Pick<Curriculum, 'items' | 'demos' | 'strings'>): Map<string, string> {
   const firstWith = new Map<string, string>()
   const repeats = new Map<string, string>()
   for (const item of [...demos, ...items])

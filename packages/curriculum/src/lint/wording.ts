@@ -1,8 +1,9 @@
 import { solvedPrompt } from '../gaps'
 import { answersOf } from '../items'
+import { isStatement } from '../itemTypes'
 import type { Grade } from '../types'
 import { when, type ItemRule } from './rule'
-import { countWords, hasGapInWord, lower, quotedIn, sentencesOf, wordsOf } from './text'
+import { countWords, hasGapInWord, lower, quotedIn, sentencesOf, unreadable, wordsOf } from './text'
 
 const MOST_WORDS: Record<Grade, number> = { 1: 4, 2: 6, 3: 8, 4: 10, 5: 12 }
 /** A question or a statement about a word needs room for grammar terms. */
@@ -11,7 +12,7 @@ const COMMON_WORDS = ['che', 'con', 'del', 'gli', 'non', 'per', 'una', 'uno']
 
 export const sentencesSuitGrade: ItemRule = (item, { grade }) =>
   [item.promptIt, ...item.options].flatMap(sentencesOf).flatMap((sentence) => {
-    const isTask = item.type === 'trueFalse' || /\?$|«|:/.test(sentence)
+    const isTask = isStatement(item) || /\?$|«|:/.test(sentence)
     const limit = MOST_WORDS[grade] + (isTask ? EXTRA_WORDS_FOR_TASK : 0)
     const words = countWords(sentence)
     return when(words > limit, `"${sentence}" has ${words} words, at most ${limit} suit grade ${grade}`)
@@ -26,7 +27,7 @@ export const capitalsInGradeOne: ItemRule = (item, { grade }) =>
   grade === 1
     ? [
         ...notInCapitals('prompt', item.promptIt),
-        ...(item.type === 'trueFalse' ? [] : item.options).flatMap((text) => notInCapitals('option', text)),
+        ...(isStatement(item) ? [] : item.options).flatMap((text) => notInCapitals('option', text)),
         ...(item.groups ?? []).flatMap((text) => notInCapitals('group', text)),
         ...notInCapitals('explanation', item.explanationIt),
       ]
@@ -44,7 +45,7 @@ export const sayWhereNeeded: ItemRule = (item) =>
 export const explanationIsPlain: ItemRule = ({ explanationIt }) => [
   ...when(/\bsbagliat[oaie]\b/i.test(explanationIt), 'explanation says "sbagliato"'),
   ...when(sentencesOf(explanationIt).length > 2, 'explanation has more than 2 sentences'),
-  ...when(/[→←⇒=+<>/*_|&]/.test(explanationIt), 'explanation has a symbol that a voice cannot read'),
+  ...unreadable('explanation', explanationIt),
 ]
 
 /** Words such as "il" and "che" are in every sentence, so they count only as the key or in «…». */
