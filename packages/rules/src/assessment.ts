@@ -1,7 +1,7 @@
 import { GRADES, type Grade, type Item } from '@lapis/curriculum'
 import { playedLevels, topicsOfGrade, type TopicRef } from './progress'
 import { shuffled, type Random } from './random'
-import type { Session, TopicProgress } from './records'
+import type { AssessmentResult, Session, TopicProgress } from './records'
 
 const REVIEW_LENGTH = 15
 const FINAL_TOPICS_PER_GRADE = 5
@@ -46,6 +46,19 @@ export function breakdownOf(session: Session, topics: TopicRef[]): TopicScore[] 
     const right = outcomes.filter((outcome) => outcome === 'first').length
     return outcomes.length > 0 ? [{ topicId: id, right, total: outcomes.length }] : []
   })
+}
+
+/** A stored result's breakdown. Format 1 kept shares without counts, so there `counted` is false. */
+export function storedBreakdown(
+  { perTopic, asked }: AssessmentResult,
+  topics: TopicRef[],
+): { scores: TopicScore[]; counted: boolean } {
+  const scores = topics.flatMap(({ id }) => {
+    const share = perTopic[id]
+    const total = asked?.[id] ?? 100
+    return share === undefined ? [] : [{ topicId: id, right: Math.round(share * total), total }]
+  })
+  return { scores, counted: asked !== undefined }
 }
 
 /** The lowest accuracy; a tie goes to the topic that is taught first. */

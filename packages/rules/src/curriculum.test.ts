@@ -1,4 +1,4 @@
-import { GRADES, LEVELS } from '@lapis/curriculum'
+import { GRADES } from '@lapis/curriculum'
 import { loadLexicon } from '@lapis/curriculum/src/lint/lexicon'
 import { loadCurriculum } from '@lapis/curriculum/src/load'
 import {
@@ -14,7 +14,7 @@ import {
 import italian from '../../../mobile/src/i18n/locales/it.json'
 import released from '../fixtures/released-ids.json'
 import { times } from './testing/app'
-import { choice } from './testing/content'
+import { choice, trueFalse } from './testing/content'
 import {
   after,
   attempt,
@@ -32,12 +32,6 @@ import {
 
 const { topics, items, demos, strings } = loadCurriculum()
 const everyItem = [...items, ...demos]
-const levels = topics.flatMap(({ id }) =>
-  LEVELS.map((level) => [
-    `${id} ${level}`,
-    items.filter((item) => item.topicId === id && item.level === level),
-  ]),
-)
 const failing = (passes, among = everyItem) => among.filter((item) => !passes(item)).map(({ id }) => id)
 const outcomeOf = (item, moves) => after(item, ...moves).outcomes[0]
 
@@ -105,13 +99,12 @@ test('every line and hint that Lapis can give has an Italian text', () => {
   const states = [
     ...answered,
     ...sessions.map((session) => guideInSession(session, choice, false)),
+    ...SEEDS.map((seed) => guideInSession(withOutcomes(trueFalse, ['second'], { seed }), trueFalse, false)),
     ...[true, false].map((resumed) => guideInSession(after(choice), choice, resumed)),
   ]
   const lines = new Set([
     ...states.flatMap(({ lead }) => lead ?? []),
-    ...sessions
-      .map(guideAtResult)
-      .flatMap(({ praise, suggestion }) => [praise, `lapis.result.${suggestion}`]),
+    ...sessions.map(guideAtResult).map(({ praise }) => praise),
   ])
   expect([...lines].filter((key) => !italian[key])).toEqual([])
   const guideLines = Object.keys(italian).filter((key) =>
@@ -127,7 +120,8 @@ test('every review has 15 different items and the final 25', () => {
   expect(size(finalTopics(topics, seeded()))).toBe(25)
 })
 
-describe('memory, from any single level,', () => {
+describe('memory, from any single topic,', () => {
+  const pools = topics.map(({ id }) => [id, items.filter(({ topicId }) => topicId === id)])
   const deal = (pool, seed) =>
     dealMemory(
       pool.filter((item) => suitsGame(item, 'memory')),
@@ -136,16 +130,27 @@ describe('memory, from any single level,', () => {
 
   test('deals four different pairs', () => {
     const isWhole = (cards) => cards.length === 8 && new Set(cards.map(({ word }) => word)).size === 4
-    const short = levels.filter(([, pool]) => SEEDS.slice(0, 5).some((seed) => !isWhole(deal(pool, seed))))
+    const short = pools.filter(([, pool]) => SEEDS.slice(0, 5).some((seed) => !isWhole(deal(pool, seed))))
     expect(short.map(([name]) => name)).toEqual([])
+  })
+
+  test('deals only pictured words in grade 1', () => {
+    const gradeOne = pools.filter(([id]) => id.startsWith('g1-'))
+    expect(
+      gradeOne
+        .flatMap(([, pool]) => SEEDS.flatMap((seed) => deal(pool, seed)))
+        .filter(({ picture }) => !picture),
+    ).toEqual([])
   })
 
   test('deals only words of the dictionary', async () => {
     const { isWord } = await loadLexicon()
-    const dealt = levels.flatMap(([name, pool]) =>
-      SEEDS.flatMap((seed) => deal(pool, seed)).map(({ word }) => `${name}: ${word}`),
+    const dealt = pools.flatMap(([name, pool]) =>
+      SEEDS.flatMap((seed) => deal(pool, seed))
+        .filter(({ pictureOnly }) => !pictureOnly)
+        .map(({ word }) => `${name}: ${word}`),
     )
-    expect([...new Set(dealt)].filter((line) => !isWord(line.split(': ')[1]))).toEqual([])
+    expect([...new Set(dealt)].filter((line) => !line.split(': ')[1].split(' ').every(isWord))).toEqual([])
   })
 })
 

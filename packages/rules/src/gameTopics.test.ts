@@ -1,4 +1,4 @@
-import { gameTopics, openingTopic } from '.'
+import { gameTopics, openingLevel } from '.'
 import { played } from './testing/content'
 import { seeded } from './testing/playing'
 
@@ -18,7 +18,9 @@ test('a game opens once the levels played hold three of its rounds', () => {
   expect(sources('memory', played('none', 3))).toEqual(['none'])
 })
 
-test('a closed game points to the nearest topic whose first level opens it', () => {
-  expect(openingTopic(topics, 'sort', 1).id).toBe('many')
-  expect(openingTopic(topics, 'memory', 2).id).toBe('none')
+test('a closed game points to the nearest level, not yet played, that opens it', () => {
+  expect(openingLevel(topics, 'sort', [], 1)).toEqual({ topicId: 'many', level: 1 })
+  expect(openingLevel(topics, 'sort', [played('few', 1)], 1)).toEqual({ topicId: 'few', level: 2 })
+  expect(openingLevel(topics, 'sort', [played('many', 2)], 5)).toEqual({ topicId: 'many', level: 1 })
+  expect(openingLevel(topics, 'memory', [], 2)).toEqual({ topicId: 'none', level: 1 })
 })

@@ -1,6 +1,6 @@
 import { LEVELS, type Grade, type Level } from '@lapis/curriculum'
 import type { Game } from './games'
-import { playedLevels, type TopicRef } from './progress'
+import { levelProgress, playedLevels, type LevelRef, type TopicRef } from './progress'
 import { shuffled, type Random } from './random'
 import type { TopicProgress } from './records'
 
@@ -33,9 +33,23 @@ export function gameTopics(
   return enough ? offers.slice(0, MOST_TOPICS).map(({ id }) => id) : []
 }
 
-/** The topic nearest the child's grade whose first level opens the game. */
-export function openingTopic<T extends GameSource>(topics: T[], game: Game, grade: Grade): T {
-  return topics
-    .filter((topic) => roundsIn(topic, game, LEVELS.slice(0, 1)) >= FEWEST_ROUNDS)
-    .sort((a, b) => Math.abs(a.grade - grade) - Math.abs(b.grade - grade))[0]!
+/**
+ * A level not yet played that would open the game, in the grade nearest the child's. It is a topic's first
+ * unplayed level, so that a game never leads a child past one.
+ */
+export function openingLevel(
+  topics: GameSource[],
+  game: Game,
+  progress: TopicProgress[],
+  grade: Grade,
+): LevelRef {
+  const held = topics.reduce((sum, topic) => sum + roundsIn(topic, game, playedLevels(progress, topic.id)), 0)
+  return [...topics]
+    .sort((a, b) => Math.abs(a.grade - grade) - Math.abs(b.grade - grade))
+    .flatMap((topic) => {
+      const level = LEVELS.find((candidate) => !levelProgress(progress, topic.id, candidate))
+      return level && held + roundsIn(topic, game, [level]) >= FEWEST_ROUNDS
+        ? [{ topicId: topic.id, level }]
+        : []
+    })[0]!
 }

@@ -1,5 +1,5 @@
 import { dealMemory, playedItems, suitsGame, turnCard } from '.'
-import { banana, choice, ITEMS, played, poolOf, sort, twoGaps } from './testing/content'
+import { banana, choice, ITEMS, oneWord, played, poolOf, sort, twoGaps } from './testing/content'
 import { seeded, SEEDS } from './testing/playing'
 
 test('games use only the levels that were played', () => {
@@ -28,23 +28,21 @@ describe('memory', () => {
     explanationIt: `Ecco: ${word}.`,
   })
 
-  test('deals whole words in capitals, never a part of one or a misspelling', () => {
-    const item = {
-      ...twoGaps,
-      promptIt: 'La ___nza e lo squolaro',
-      options: ['scie', 'sce'],
-      answer: ['scie'],
-      misspelt: ['squolaro'],
-      explanationIt: "Scienza ha «scie», l'albero ha al-be-ro; -iere vuol «libr».",
-    }
-    expect(suitsGame(item, 'memory')).toBe(true)
-    expect(wordsDealt(item)).toEqual(new Set(['SCIENZA', 'ALBERO']))
+  test('deals whole words that the voice can say, and never a wrong option, a filler or a part of a word', () => {
+    const irregular = { ...choice, options: ['aperto', 'aprito'], answer: 'aperto' }
+    const parts = { ...twoGaps, promptIt: 'La ___nza', options: ['scie', 'sce'], answer: ['scie'] }
+    const silent = { ...sort, silentOptions: true }
+    expect(wordsDealt(irregular, parts, silent, banana, oneWord)).toEqual(new Set(['APERTO', 'CANE']))
   })
 
   test('prefers words with a picture', () => {
     const items = ['Ape', 'Luna', 'Sole', 'Rana'].map((word) => pictured(word, `${word}-picture`))
-    expect(wordsDealt(...items)).toEqual(new Set(['APE', 'LUNA', 'SOLE', 'RANA']))
-    expect(dealMemory(items, seeded()).cards).toContainEqual({ word: 'APE', picture: 'Ape-picture' })
+    expect(wordsDealt(sort, ...items)).toEqual(new Set(['APE', 'LUNA', 'SOLE', 'RANA']))
+    expect(dealMemory(items, seeded()).cards).toContainEqual({
+      word: 'APE',
+      picture: 'Ape-picture',
+      speech: 'Ape.',
+    })
   })
 
   test('never puts one picture on two different pairs', () => {

@@ -1,23 +1,25 @@
-import { answersOf, GAP, solvedPrompt, type Item } from '@lapis/curriculum'
+import { answersOf, GAP, spokenOptions, traitsOf, type Item } from '@lapis/curriculum'
 import { levelProgress } from './progress'
 import { shuffled, type Random } from './random'
 import type { TopicProgress } from './records'
+import { hasGroups } from './session/grading'
 
 export const GAMES = ['articles', 'sort', 'memory'] as const
 export type Game = (typeof GAMES)[number]
 
 const MEMORY_PAIRS = 4
-/** At most 10 letters, to fit a card, and a last vowel, which a stem or a clipped word lacks. */
-const MEMORY_WORD = /^\p{L}{2,9}[AEIOUÀÈÉÌÒÙ]$/u
+/** One or two words that fit a card, with a last vowel, which a stem or a clipped word lacks. */
+const MEMORY_WORD = /^(\p{L}{1,7} )?\p{L}{1,9}[AEIOUÀÈÉÌÒÙ]$/u
+const GAP_IN_WORD = new RegExp(`\\p{L}${GAP}|${GAP}\\p{L}`, 'u')
 const ARTICLES = ['il', 'lo', 'la', "l'", 'i', 'gli', 'le', 'un', 'uno', 'una', "un'"]
 
 /** Whether an item can be a round of a game. A game never shows a misspelling. */
 export function suitsGame(item: Item, game: Game): boolean {
   if (game === 'memory') return true
   if (item.misspelt) return false
-  if (game === 'sort') return item.type === 'sort'
+  if (game === 'sort') return hasGroups(item)
   const onlyArticles = item.options.every((option) => ARTICLES.includes(option.toLowerCase()))
-  return item.topicId.endsWith('-articles') && item.type !== 'sort' && onlyArticles
+  return item.topicId.endsWith('-articles') && !hasGroups(item) && onlyArticles
 }
 
 export function playedItems(items: Item[], progress: TopicProgress[]): Item[] {
@@ -27,6 +29,10 @@ export function playedItems(items: Item[], progress: TopicProgress[]): Item[] {
 export interface MemoryCard {
   word: string
   picture?: string
+  /** The text of the clip that says the word. */
+  speech: string
+  /** `word` is a sentence too long for the card, which shows only its picture. */
+  pictureOnly?: true
 }
 
 export interface Memory {
@@ -36,55 +42,37 @@ export interface Memory {
   matched: number[]
 }
 
-/** In capitals, without elided words such as "l'". A hyphen stays in, and marks a word that is not whole. */
-function wordsIn(text: string): string[] {
-  return (
-    text
-      .toUpperCase()
-      .replace(/\p{L}+'/gu, ' ')
-      .match(/[\p{L}-]+/gu) ?? []
-  )
-}
-
-/** The item's words as they stand once it is solved. Tiles that are parts of a word are joined. */
-function ownWords(item: Item): string[] {
-  const answers = answersOf(item)
-  const whole = item.type === 'syllable' ? [answers.join('')] : answers
-  const outsidePrompt = item.promptIt.includes(GAP) ? [] : whole
-  return [
-    solvedPrompt(item),
-    item.sayIt ?? '',
-    ...outsidePrompt,
-    ...(item.type === 'sort' ? item.options : []),
-  ].flatMap(wordsIn)
-}
-
-/**
- * Cards come from the explanation, which never holds a misspelling. It does name parts of words
- * ("-are", «scie»), so a word that lies inside another of the item is left out, unless it has a picture.
- */
-function memoryCardsOf(item: Item): (MemoryCard & { rank: number })[] {
-  const pictures = new Map(item.options.map((option) => [wordsIn(option).join(' '), item.pictures?.[option]]))
-  if (item.picture) pictures.set(wordsIn(item.sayIt ?? '').join(' '), item.picture)
-  const own = ownWords(item)
-  const explained = wordsIn(item.explanationIt)
-  return explained
-    .filter((word) => MEMORY_WORD.test(word))
-    .flatMap((word) => {
-      const picture = pictures.get(word)
-      if (picture) return [{ word, picture, rank: 0 }]
-      const isPart = [...own, ...explained].some((other) => other !== word && other.includes(word))
-      return isPart || word.length < 4 ? [] : [{ word, rank: own.includes(word) ? 1 : 2 }]
+/** The words of an item that the voice can say by themselves: its picture's name, and its spoken tiles. */
+function memoryCardsOf(item: Item): MemoryCard[] {
+  // Another tile may be a filler, such as «della», or a real error, such as «aprito».
+  const sound = (text: string): boolean =>
+    !!item.pictures?.[text] || !!item.groups || answersOf(item).includes(text)
+  const tiles =
+    traitsOf(item).gaps === 'word' || GAP_IN_WORD.test(item.promptIt) ? [] : spokenOptions(item).filter(sound)
+  const named = item.picture && item.sayIt ? [{ speech: item.sayIt, picture: item.picture }] : []
+  return [...named, ...tiles.map((speech) => ({ speech, picture: item.pictures?.[speech] }))]
+    .map(({ speech, picture }) => ({
+      word: speech.replace(/\.$/, '').toUpperCase(),
+      speech,
+      ...(picture && { picture }),
+    }))
+    .flatMap((card): MemoryCard[] => {
+      if (MEMORY_WORD.test(card.word)) return [card]
+      return card.picture && !card.word.includes(GAP) ? [{ ...card, pictureOnly: true }] : []
     })
 }
 
-/** Pairs of equal cards, in capitals: pictured words first, then the items' own, then those that explain them. */
+/** Pairs of equal cards, in capitals. Pictured words come first, then other words, then pictures of whole sentences. */
 export function dealMemory(items: Item[], random: Random): Memory {
   const faces: MemoryCard[] = []
-  const candidates = shuffled(items.flatMap(memoryCardsOf), random).sort((a, b) => a.rank - b.rank)
-  for (const { word, picture } of candidates) {
-    const taken = faces.some((face) => face.word === word || (picture && face.picture === picture))
-    if (!taken && faces.length < MEMORY_PAIRS) faces.push({ word, ...(picture && { picture }) })
+  const rank = ({ word, picture, pictureOnly }: MemoryCard): number =>
+    pictureOnly ? 3 : picture ? 0 : word.split(' ').length
+  const candidates = shuffled(items.flatMap(memoryCardsOf), random).sort((a, b) => rank(a) - rank(b))
+  for (const card of candidates) {
+    const taken = faces.some(
+      ({ word, picture }) => word === card.word || (picture && picture === card.picture),
+    )
+    if (!taken && faces.length < MEMORY_PAIRS) faces.push(card)
   }
   return { cards: shuffled([...faces, ...faces], random), turned: [], matched: [] }
 }

@@ -1,6 +1,8 @@
 import type { Random } from './random'
 
 export const GATE_HOLD_MS = 3000
+/** An open gate closes after this long without use. */
+export const GATE_IDLE_MS = 3 * 60_000
 
 export type GateSum = [number, number]
 

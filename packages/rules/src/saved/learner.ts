@@ -1,17 +1,28 @@
+import { withDraw } from '../learning/draws'
+import { afterPractice } from '../learning/mastery'
 import type { Session } from '../records'
 import { allAnswered, play } from '../session/play'
 import { pointsBetween } from '../session/scoring'
-import { finishSession, openDay, reward, type Turn } from './crediting'
-import { newLearner, type Learner, type LearnerEvent } from './state'
+import { resetLearner } from './collections'
+import { finishSession, openDay, reward, type LearnerContext } from './crediting'
+import type { Learner, LearnerEvent } from './state'
 
-function start(learner: Learner, session: Session): Learner {
-  const { topicId, level, itemIds } = session
-  if (topicId === null || level === null) return { ...learner, session }
-  const others = learner.draws.filter((draw) => draw.topicId !== topicId || draw.level !== level)
-  return { ...learner, session, draws: [...others, { topicId, level, itemIds }] }
+function start(learner: Learner, session: Session, { date }: LearnerContext): Learner {
+  const { session: replaced, mastery, draws } = learner
+  return {
+    ...learner,
+    session,
+    // What was missed in a session that is given up comes back too.
+    mastery: replaced && !allAnswered(replaced) ? afterPractice(mastery, replaced, date) : mastery,
+    draws: session.kind === 'topic' ? withDraw(draws, session) : draws,
+  }
 }
 
-function inSession(learner: Learner, event: LearnerEvent & { sessionId: string }, turn: Turn): Learner {
+function inSession(
+  learner: Learner,
+  event: LearnerEvent & { sessionId: string },
+  context: LearnerContext,
+): Learner {
   const before = learner.session
   if (before?.id !== event.sessionId) return learner
   if (event.type === 'sessionDropped') return { ...learner, session: null }
@@ -24,27 +35,29 @@ function inSession(learner: Learner, event: LearnerEvent & { sessionId: string }
   }
   const session = play(before, event.item, event.move)
   const justFinished = allAnswered(session) && !allAnswered(before)
-  return { ...(justFinished ? finishSession(learner, session, turn) : learner), session }
+  return { ...(justFinished ? finishSession(learner, session, context) : learner), session }
 }
 
-export function reduceLearner(learner: Learner, event: LearnerEvent, turn: Turn): Learner {
+export function reduceLearner(learner: Learner, event: LearnerEvent, context: LearnerContext): Learner {
   switch (event.type) {
     case 'dayOpened':
-      return openDay(learner, turn)
+      return openDay(learner, context)
     case 'progressReset':
-      return openDay(newLearner(), turn)
+      return openDay(resetLearner(learner), context)
     case 'sessionStarted':
-      return start(learner, event.session)
+      return start(learner, event.session, context)
     case 'demoSeen':
       return learner.demos.includes(event.itemType)
         ? learner
         : { ...learner, demos: [...learner.demos, event.itemType] }
+    case 'preferencesChanged':
+      return { ...learner, preferences: { ...learner.preferences, ...event.changes } }
     case 'gameScored':
       return learner
     case 'gameFinished':
-      return reward(learner, { game: 1 }, ['game'], turn)
+      return reward(learner, { game: 1 }, ['game'], context)
     default:
-      return inSession(learner, event, turn)
+      return inSession(learner, event, context)
   }
 }
 

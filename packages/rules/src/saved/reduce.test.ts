@@ -1,3 +1,4 @@
+import { chosenPreferences } from './state'
 import { breakdownOf, drawAssessment, finalTopics, guideInSession, itemsOfSession, weakestOf } from '..'
 import { App, fieldsOf, times } from '../testing/app'
 import { ITEMS, poolOf, TOPICS } from '../testing/content'
@@ -160,11 +161,40 @@ describe('profiles', () => {
     })
   })
 
-  test('auto-read starts on only when the first is in grade 1', async () => {
+  test('a new one keeps the language in force, starts from the defaults, and has auto-read in grade 1 only', async () => {
+    await app.change({ uiLanguage: 'ar', font: 'dyslexic', sounds: false })
     await app.create('ada', 1)
-    const other = await App.open()
-    await other.create('ada', 1)
-    expect([app.saved.settings.autoRead, other.saved.settings.autoRead]).toEqual([undefined, true])
+    expect(app.learner.preferences).toEqual({ uiLanguage: 'ar', autoRead: true })
+    await app.create('leo', 2)
+    expect(app.learner.preferences).toEqual({ uiLanguage: 'ar', autoRead: false })
+  })
+
+  test('the first takes what was set before it, and only the language outlives the last', async () => {
+    app = await App.open()
+    await app.change({ font: 'dyslexic', autoRead: false })
+    await app.create('ada', 1)
+    expect(app.learner.preferences).toEqual({ font: 'dyslexic', autoRead: false })
+    await app.change({ uiLanguage: 'uk' })
+    await app.remove('ada')
+    expect(app.saved.settings).toEqual({ uiLanguage: 'uk' })
+  })
+
+  test('each keeps its own settings through a switch, a reset and a restart', async () => {
+    await app.create('ada')
+    await app.change({ uiLanguage: 'ar', voiceSpeed: 'slow' })
+    await app.send('progressReset')
+    await app.switchTo('gio')
+    app = await app.restart()
+    expect(chosenPreferences(app.saved)).toEqual({ autoRead: false })
+    await app.switchTo('ada')
+    expect(chosenPreferences(app.saved)).toEqual({ autoRead: false, uiLanguage: 'ar', voiceSpeed: 'slow' })
+  })
+
+  test('a bounded collection drops its oldest records', async () => {
+    const draws = Array.from({ length: 300 }, (_, n) => ({ topicId: `gone-${n}`, level: 1, itemIds: [] }))
+    app = await app.restart((store) => store.put('draws:gio', draws))
+    await app.start('g1-t1')
+    expect(app.learner.draws).toMatchObject([...draws.slice(1), { topicId: 'g1-t1' }])
   })
 
   test('creating one twice, or editing it from an old copy, loses nothing', async () => {
@@ -186,7 +216,7 @@ describe('profiles', () => {
     await app.send('sessionPaused')
     app = await app.restart()
     expect(app.session).toMatchObject({ topicId: 'g2-t1', index: 3, status: 'paused' })
-    await app.change({ activeProfileId: 'gio' })
+    await app.switchTo('gio')
     await app.send('sessionResumed')
     expect(app.session).toMatchObject({ topicId: 'g1-t1', index: 1, status: 'active' })
     expect(app.saved.profiles.map(({ points }) => points)).toEqual([10, 30])

@@ -1,12 +1,16 @@
-import type { Profile } from '../records'
+import type { Preferences, Profile } from '../records'
 import { playerLevelFor } from '../session/scoring'
+import { withinBounds } from './collections'
 import { pointsEarned, reduceLearner } from './learner'
 import {
+  chosenPreferences,
+  devicePreferences,
   newLearner,
   type AppEvent,
+  type Child,
   type DeviceEvent,
   type LearnerEvent,
-  type Occasion,
+  type EventContext,
   type ProfileFields,
   type Saved,
 } from './state'
@@ -25,41 +29,68 @@ function changeProfile(saved: Saved, id: string, changes: Partial<Profile>): Sav
   }
 }
 
-function onLearner(saved: Saved, profileId: string, event: LearnerEvent, occasion: Occasion): Saved {
+function onLearner(saved: Saved, profileId: string, event: LearnerEvent, context: EventContext): Saved {
   const profile = saved.profiles.find(({ id }) => id === profileId)
   const before = saved.learners[profileId]
   if (!profile || !before) return saved
-  const after = reduceLearner(before, event, { ...occasion, profileId })
-  const next = after === before ? saved : { ...saved, learners: { ...saved.learners, [profileId]: after } }
+  const after = reduceLearner(before, event, { ...context, profileId })
+  const next =
+    after === before ? saved : { ...saved, learners: { ...saved.learners, [profileId]: withinBounds(after) } }
   const points = event.type === 'progressReset' ? 0 : profile.points + pointsEarned(before, after, event)
   return points === profile.points
     ? next
     : changeProfile(next, profileId, { points, playerLevel: playerLevelFor(points) })
 }
 
+function languageInForce(saved: Saved): Partial<Preferences> {
+  const { uiLanguage } = chosenPreferences(saved)
+  return uiLanguage ? { uiLanguage } : {}
+}
+
+/** The first child also takes whatever a grown-up has already set on the device. */
+function startingPreferences(saved: Saved, { startGrade }: ProfileFields): Partial<Preferences> {
+  const inherited = saved.profiles.length === 0 ? devicePreferences(saved.settings) : languageInForce(saved)
+  return { autoRead: startGrade === 1, ...inherited }
+}
+
+/** Adds a child, or replaces the one with the same id. */
+function withChild(saved: Saved, { profile, learner }: Child): Saved {
+  const known = saved.profiles.some(({ id }) => id === profile.id)
+  return {
+    ...(known
+      ? changeProfile(saved, profile.id, profile)
+      : { ...saved, profiles: [...saved.profiles, profile] }),
+    learners: { ...saved.learners, [profile.id]: learner },
+  }
+}
+
+function settingsAfterDelete(saved: Saved, id: string, next: Profile | undefined): Saved['settings'] {
+  if (!next) return languageInForce(saved)
+  return saved.settings.activeProfileId === id
+    ? { ...saved.settings, activeProfileId: next.id }
+    : saved.settings
+}
+
 function withoutProfile(saved: Saved, id: string): Saved {
   const profiles = saved.profiles.filter((profile) => profile.id !== id)
-  const wasActive = saved.settings.activeProfileId === id
   return {
     profiles,
-    settings: wasActive ? { ...saved.settings, activeProfileId: profiles[0]?.id ?? '' } : saved.settings,
+    settings: settingsAfterDelete(saved, id, profiles[0]),
     damage: saved.damage.filter(({ key }) => !key.endsWith(`:${id}`)),
     learners: Object.fromEntries(Object.entries(saved.learners).filter(([profileId]) => profileId !== id)),
   }
 }
 
-function onDevice(saved: Saved, event: DeviceEvent, { at }: Occasion): Saved {
+function onDevice(saved: Saved, event: DeviceEvent, { at }: EventContext): Saved {
   switch (event.type) {
     case 'profileCreated': {
       const { id } = event
       if (saved.profiles.some((profile) => profile.id === id)) return saved
-      const fields = editable(event.fields)
-      const firstIsPreReader = saved.profiles.length === 0 && fields.startGrade === 1
+      const profile = { id, ...editable(event.fields), createdAt: at, points: 0, playerLevel: 1 }
+      const learner = { ...newLearner(), preferences: startingPreferences(saved, profile) }
       return {
-        ...saved,
-        profiles: [...saved.profiles, { id, ...fields, createdAt: at, points: 0, playerLevel: 1 }],
-        settings: { ...(firstIsPreReader && { autoRead: true }), ...saved.settings, activeProfileId: id },
-        learners: { ...saved.learners, [id]: newLearner() },
+        ...withChild(saved, { profile, learner }),
+        settings: { ...saved.settings, activeProfileId: id },
       }
     }
     case 'profileEdited':
@@ -68,8 +99,10 @@ function onDevice(saved: Saved, event: DeviceEvent, { at }: Occasion): Saved {
       return withoutProfile(saved, event.id)
     case 'settingsChanged':
       return { ...saved, settings: { ...saved.settings, ...event.changes } }
+    case 'childrenRestored':
+      return event.children.reduce(withChild, saved)
     case 'damageFound': {
-      const found = { key: event.key, raw: event.raw, dismissed: false }
+      const found = { ...event.damage, dismissed: false }
       return { ...saved, damage: [...saved.damage, found].slice(-DAMAGED_VALUES_KEPT) }
     }
     case 'damageDismissed':
@@ -78,8 +111,8 @@ function onDevice(saved: Saved, event: DeviceEvent, { at }: Occasion): Saved {
 }
 
 /** The saved state after an event. What the event leaves alone keeps its identity, and so is not rewritten. */
-export function reduce(saved: Saved, event: AppEvent, occasion: Occasion): Saved {
+export function reduce(saved: Saved, event: AppEvent, context: EventContext): Saved {
   return 'profileId' in event
-    ? onLearner(saved, event.profileId, event, occasion)
-    : onDevice(saved, event, occasion)
+    ? onLearner(saved, event.profileId, event, context)
+    : onDevice(saved, event, context)
 }

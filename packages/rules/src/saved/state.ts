@@ -1,47 +1,39 @@
 import type { Grade, Item, ItemType } from '@lapis/curriculum'
 import type { TopicRef } from '../progress'
-import type {
-  AssessmentResult,
-  Badge,
-  Damage,
-  Draw,
-  Mission,
-  Profile,
-  Session,
-  Settings,
-  TopicProgress,
-} from '../records'
+import type { Damage, Preferences, Profile, Session, Settings } from '../records'
 import type { Move } from '../session/play'
+import type { Learner } from './collections'
 
-/** All that is stored for one profile, apart from the profile itself. */
-export interface Learner {
-  /** In order of play, the latest last. */
-  progress: TopicProgress[]
-  session: Session | null
-  results: AssessmentResult[]
-  missions: Mission[]
-  badges: Badge[]
-  draws: Draw[]
-  /** The item types whose demonstration has been seen. */
-  demos: ItemType[]
-}
+export { newLearner, type Learner } from './collections'
 
 export interface Saved {
   profiles: Profile[]
-  /** Only what was chosen. The rest follows the device. */
   settings: Partial<Settings>
   damage: Damage[]
   learners: Record<string, Learner>
 }
 
-export function newLearner(): Learner {
-  return { progress: [], session: null, results: [], missions: [], badges: [], draws: [], demos: [] }
+/** Everything of one child. */
+export interface Child {
+  profile: Profile
+  learner: Learner
 }
 
 export const NOTHING_SAVED: Saved = { profiles: [], settings: {}, damage: [], learners: {} }
 
 export function activeProfileOf({ profiles, settings }: Saved): Profile | undefined {
   return profiles.find(({ id }) => id === settings.activeProfileId) ?? profiles[0]
+}
+
+/** What was chosen for the active child, or for the device while it has no profile. */
+export function chosenPreferences(saved: Saved): Partial<Preferences> {
+  return saved.learners[activeProfileOf(saved)?.id ?? '']?.preferences ?? saved.settings
+}
+
+export function devicePreferences(settings: Saved['settings']): Partial<Preferences> {
+  const preferences = { ...settings }
+  delete preferences.activeProfileId
+  return preferences
 }
 
 export interface ProfileFields {
@@ -56,19 +48,21 @@ export type LearnerEvent =
   | { type: 'sessionPaused' | 'sessionResumed' | 'sessionDropped'; sessionId: string }
   | { type: 'played'; sessionId: string; item: Item; move: Move }
   | { type: 'demoSeen'; itemType: ItemType }
+  | { type: 'preferencesChanged'; changes: Partial<Preferences> }
   | { type: 'gameScored'; points: number }
 
 export type DeviceEvent =
   | { type: 'profileCreated' | 'profileEdited'; id: string; fields: ProfileFields }
   | { type: 'profileDeleted'; id: string }
   | { type: 'settingsChanged'; changes: Partial<Settings> }
-  | { type: 'damageFound'; key: string; raw: string }
+  | { type: 'childrenRestored'; children: Child[] }
+  | { type: 'damageFound'; damage: Omit<Damage, 'dismissed'> }
   | { type: 'damageDismissed' }
 
 export type AppEvent = DeviceEvent | (LearnerEvent & { profileId: string })
 
 /** What the rules are told of the world when an event happens. */
-export interface Occasion {
+export interface EventContext {
   /** An ISO timestamp. */
   at: string
   /** The local day, as YYYY-MM-DD. */

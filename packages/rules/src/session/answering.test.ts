@@ -24,17 +24,17 @@ test.each([
   ['a drop where the tile already is keeps it', twoGaps, [drop(0, 0), drop(0, 0)], [0, _, _]],
   ['a drop outside takes the tile back', twoGaps, [drop(0, 0), drop(0, _)], [_, _, _]],
   ['a card goes to the group tapped after it', sort, [tap(0), tap(2), tapGroup(1)], [_, _, 1, _]],
-  ['a group tapped with no card held takes none', sort, [tap(0), tapGroup(0), tapGroup(1)], [0, _, _, _]],
+  ['a group tapped with no card selected takes none', sort, [tap(0), tapGroup(0), tapGroup(1)], [0, _, _, _]],
   ['a sorted card can be moved', sort, [drop(0, 0), tap(0), tapGroup(1)], [1, _, _, _]],
   ['a group holds many cards', sort, [drop(0, 1), drop(1, 1)], [1, 1, _, _]],
 ])('%s', (_name, item, moves, placed) => {
   expect(after(item, ...moves).placed).toEqual(placed)
 })
 
-test('a tapped card is held until it is placed, by a tap or a drop', () => {
-  expect(after(sort, tap(2)).held).toBe(2)
-  expect(after(sort, tap(2), tapGroup(0)).held).toBeNull()
-  expect(after(sort, tap(2), drop(2, 0)).held).toBeNull()
+test('a tapped card is selected until it is placed, by a tap or a drop', () => {
+  expect(after(sort, tap(2)).selected).toBe(2)
+  expect(after(sort, tap(2), tapGroup(0)).selected).toBeNull()
+  expect(after(sort, tap(2), drop(2, 0)).selected).toBeNull()
 })
 
 test.each([

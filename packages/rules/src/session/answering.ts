@@ -1,8 +1,8 @@
 import { answersOf, type Item } from '@lapis/curriculum'
-import type { Session } from '../records'
-import { countPlaced, hasSlots, solutionOf, type Placement } from './grading'
+import type { Session } from './record'
+import { countPlaced, hasGroups, hasSlots, solutionOf, type Placement } from './grading'
 
-export type Draft = Pick<Session, 'placed' | 'held'>
+export type Draft = Pick<Session, 'placed' | 'selected'>
 
 export type AnswerMove =
   | { type: 'tap'; option: number }
@@ -38,21 +38,21 @@ function isOnBoard(item: Item, move: AnswerMove): boolean {
   return move.option in item.options && (move.type === 'tap' || move.place === null || move.place in places)
 }
 
-export function changeDraft(item: Item, { placed, held }: Draft, move: AnswerMove): Draft {
-  if (!isOnBoard(item, move)) return { placed, held }
+export function changeDraft(item: Item, { placed, selected }: Draft, move: AnswerMove): Draft {
+  if (!isOnBoard(item, move)) return { placed, selected }
   switch (move.type) {
     case 'tap':
-      return item.type === 'sort'
-        ? { placed, held: move.option }
-        : { placed: tapped(item, placed, move.option), held: null }
+      return hasGroups(item)
+        ? { placed, selected: move.option }
+        : { placed: tapped(item, placed, move.option), selected: null }
     case 'tapGroup':
-      return { placed: held === null ? placed : moved(placed, held, move.group), held: null }
+      return { placed: selected === null ? placed : moved(placed, selected, move.group), selected: null }
     case 'drop': {
       const { option, place } = move
-      const sharesItsPlace = place === null || item.type === 'sort'
+      const sharesItsPlace = place === null || hasGroups(item)
       return {
         placed: sharesItsPlace ? moved(placed, option, place) : swapped(placed, option, place),
-        held: null,
+        selected: null,
       }
     }
   }
@@ -61,7 +61,7 @@ export function changeDraft(item: Item, { placed, held }: Draft, move: AnswerMov
 /** The taps that turn an untouched item into this answer. */
 export function tapsFor(item: Item, placed: Placement): AnswerMove[] {
   const steps = placed.flatMap((place, option) => (place === null ? [] : [{ option, place }]))
-  if (item.type !== 'sort') {
+  if (!hasGroups(item)) {
     return steps.sort((a, b) => a.place - b.place).map(({ option }) => ({ type: 'tap', option }))
   }
   return steps.flatMap(({ option, place }): AnswerMove[] => [

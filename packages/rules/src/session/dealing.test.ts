@@ -12,7 +12,7 @@ const layouts = (item) =>
   )
 
 test('a draw is five different items, and any item of the pool can come', () => {
-  const draws = SEEDS.map((seed) => idsOf(drawItems(pool, [], seeded(seed))))
+  const draws = SEEDS.map((seed) => idsOf(drawItems(pool, undefined, seeded(seed))))
   expect(new Set(draws.map((draw) => new Set(draw).size))).toEqual(new Set([5]))
   expect(new Set(draws.flat())).toEqual(new Set(idsOf(pool)))
 })
@@ -23,7 +23,7 @@ test.each([
 ])('from a pool of %i, a draw repeats %i items of the last', (size, repeats) => {
   const last = idsOf(pool.slice(0, 5))
   for (const seed of SEEDS) {
-    const drawn = idsOf(drawItems(pool.slice(0, size), last, seeded(seed)))
+    const drawn = idsOf(drawItems(pool.slice(0, size), { itemIds: last }, seeded(seed)))
     expect(drawn.filter((id) => last.includes(id))).toHaveLength(repeats)
   }
 })

@@ -1,21 +1,9 @@
-import { ITEM_TYPES, type Item } from '@lapis/curriculum'
+import { ITEM_TYPES, traitsOf, type Item } from '@lapis/curriculum'
 import fnv1a from '@sindresorhus/fnv1a'
 import { shuffled, type Random } from '../random'
-import type { Session } from '../records'
+import type { Plan, Session } from './record'
 import { hasSlots, solutionOf } from './grading'
-import { freshTurn } from './play'
-
-export const SESSION_LENGTH = 5
-
-export type SessionPlan = Pick<Session, 'id' | 'profileId' | 'kind' | 'topicId' | 'level' | 'grade'>
-
-/** Five different items, taking those of the last draw only when the others run out. */
-export function drawItems(pool: Item[], lastDraw: string[], random: Random): Item[] {
-  const seen = (item: Item): number => Number(lastDraw.includes(item.id))
-  return shuffled(pool, random)
-    .sort((a, b) => seen(a) - seen(b))
-    .slice(0, SESSION_LENGTH)
-}
+import { freshItemState } from './play'
 
 /** Covers what a saved answer depends on, so that a reworded hint or explanation keeps the session. */
 function fingerprintOf({ type, promptIt, options, answer, groups }: Item): string {
@@ -24,7 +12,8 @@ function fingerprintOf({ type, promptIt, options, answer, groups }: Item): strin
 
 function optionOrder(item: Item, random: Random): number[] {
   const written = item.options.map((_, option) => option)
-  if (item.type === 'trueFalse' || item.type === 'tapWord') return written
+  const { fixedOptions, tilesFromPrompt } = traitsOf(item)
+  if (fixedOptions || tilesFromPrompt) return written
   const order = shuffled(written, random)
   if (!hasSlots(item)) return order
   const solution = solutionOf(item)
@@ -36,7 +25,11 @@ function optionOrder(item: Item, random: Random): number[] {
 }
 
 /** A new session of these items, ordered by type so that the gesture changes as rarely as possible. */
-export function dealSession(plan: SessionPlan, drawn: Item[], random: Random): Session {
+export function dealSession(
+  plan: Plan & Pick<Session, 'id' | 'profileId'>,
+  drawn: Item[],
+  random: Random,
+): Session {
   const items = [...drawn].sort((a, b) => ITEM_TYPES.indexOf(a.type) - ITEM_TYPES.indexOf(b.type))
   const dealt = items.map((item) => ({
     topicId: item.topicId,
@@ -52,7 +45,9 @@ export function dealSession(plan: SessionPlan, drawn: Item[], random: Random): S
     correctFirstTry: 0,
     status: 'active',
     outcomes: [],
-    ...freshTurn(dealt[0]?.order ?? []),
+    clued: [],
+    firstTries: [],
+    ...freshItemState(dealt[0]?.order ?? []),
   }
 }
 

@@ -1,4 +1,4 @@
-import { answersOf, type Item, type ItemType } from '@lapis/curriculum'
+import { answersOf, traitsOf, type Item, type ItemTraits } from '@lapis/curriculum'
 
 /**
  * Where each option is, by its index in `item.options`: its gap or slot, its group in a sort,
@@ -22,17 +22,18 @@ const isAnAnswer: Fits = (answers, text) => answers.includes(text)
 const fillsItsSlot: Fits = (answers, text, slot) => answers[slot] === text
 const isInItsGroup: Fits = (answers, text, group) => answers.includes(text) === (group === 0)
 
-const FITS: Record<ItemType, Fits> = {
-  choice: isAnAnswer,
-  trueFalse: isAnAnswer,
-  tapWord: isAnAnswer,
-  gapDrag: fillsItsSlot,
-  syllable: fillsItsSlot,
-  sort: isInItsGroup,
+const FITS: Record<ItemTraits['place'], Fits> = {
+  picked: isAnAnswer,
+  slot: fillsItsSlot,
+  group: isInItsGroup,
 }
 
 export function hasSlots(item: Item): boolean {
-  return item.type === 'gapDrag' || item.type === 'syllable'
+  return traitsOf(item).place === 'slot'
+}
+
+export function hasGroups(item: Item): boolean {
+  return traitsOf(item).place === 'group'
 }
 
 export function emptyPlacement(item: Item): Placement {
@@ -41,7 +42,7 @@ export function emptyPlacement(item: Item): Placement {
 
 export function solutionOf(item: Item): Placement {
   const answers = answersOf(item)
-  if (item.type === 'sort') return item.options.map((text) => (answers.includes(text) ? 0 : 1))
+  if (hasGroups(item)) return item.options.map((text) => (answers.includes(text) ? 0 : 1))
   if (!hasSlots(item)) return item.options.map((text) => (answers.includes(text) ? 0 : null))
   const placed = emptyPlacement(item)
   answers.forEach((answer, slot) => {
@@ -65,7 +66,7 @@ export function countPlaced(placed: Placement): number {
 }
 
 export function isComplete(item: Item, placed: Placement): boolean {
-  return countPlaced(placed) >= (item.type === 'tapWord' ? 1 : countPlaced(solutionOf(item)))
+  return countPlaced(placed) >= (traitsOf(item).tilesFromPrompt ? 1 : countPlaced(solutionOf(item)))
 }
 
 /** Compares texts, never tiles: two tiles that read the same are interchangeable. */
@@ -73,7 +74,7 @@ export function judge(item: Item, placed: Placement): Verdict {
   const answers = answersOf(item)
   const wrong = item.options.flatMap((text, option) => {
     const place = placed[option] ?? null
-    return place === null || FITS[item.type](answers, text, place) ? [] : [option]
+    return place === null || FITS[traitsOf(item).place](answers, text, place) ? [] : [option]
   })
   const right = countPlaced(placed) - wrong.length
   const missing = countPlaced(solutionOf(item)) - right

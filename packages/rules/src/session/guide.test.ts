@@ -1,6 +1,6 @@
-import { guideAtResult, guideInSession, play } from '..'
+import { guideAtResult, guideInSession, play, showsClueMarks } from '..'
 import { times } from '../testing/app'
-import { choice, sort, threeWords, twoGaps } from '../testing/content'
+import { choice, sort, threeWords, trueFalse, twoGaps } from '../testing/content'
 import { after, CHECK, drop, HINT, NEXT, SEEDS, tap, withOutcomes } from '../testing/playing'
 
 const guide = (item, ...moves) => guideInSession(after(item, ...moves), item, false)
@@ -20,9 +20,28 @@ test('he greets a child who comes back', () => {
   expect(guideInSession(onItem(3), choice, true)).toMatchObject({ mood: 'greeting', lead: 'lapis.resumed' })
 })
 
-test('when tapped, once or twice, he thinks and gives the strategy hint', () => {
-  expect(guide(choice, HINT)).toEqual({ phase: 'hinting', mood: 'thinking', hintKey: 'strategy' })
-  expect(guide(choice, HINT, HINT)).toEqual(guide(choice, HINT))
+test('each tap on him goes up the ladder of help, and the last brings back the instruction', () => {
+  expect([1, 2, 3, 4].map((taps) => guide(choice, ...times(taps, HINT)))).toMatchObject([
+    { phase: 'helping', mood: 'thinking', hintKey: 'strategy', clue: false },
+    { phase: 'helping', clue: true },
+    { phase: 'offering' },
+    { phase: 'asking' },
+  ])
+})
+
+test('where only one tile is left, he gives the clue too, and does not praise the child for working it out', () => {
+  expect(guide(trueFalse, tap(1), CHECK)).toMatchObject({ hintKey: 'strategy', clue: true })
+  expect(guide(trueFalse, tap(1), CHECK, tap(0), CHECK).lead).toMatch(/^lapis\.praise\.other/)
+})
+
+test('the clue’s words are marked from the clue or a wrong try, until the item is over', () => {
+  const marked = (...moves) => showsClueMarks(after(choice, ...moves))
+  expect([
+    marked(HINT),
+    marked(HINT, HINT),
+    marked(tap(1), CHECK),
+    marked(HINT, HINT, tap(0), CHECK),
+  ]).toEqual([false, true, true, false])
 })
 
 const RETRY = expect.stringMatching(/^lapis\.retry\.[1-3]$/)
@@ -40,16 +59,22 @@ test.each([
   ['one card misplaced', sort, sorted(0, 1, 1, 1), 'lapis.move.1', 'you-eat-it'],
   ['two cards misplaced', sort, sorted(0, 0, 0, 0), 'lapis.move.2', 'strategy'],
 ])('after %s he encourages, with the hint for that mistake', (_name, item, moves, lead, hintKey) => {
-  expect(guide(item, ...moves, CHECK)).toEqual({ phase: 'hinting', mood: 'encouraging', lead, hintKey })
+  expect(guide(item, ...moves, CHECK)).toEqual({
+    phase: 'helping',
+    mood: 'encouraging',
+    lead,
+    hintKey,
+    clue: false,
+  })
 })
 
 test('the hint for a mistake stays while the child answers again', () => {
   expect(guide(choice, tap(1), CHECK, tap(2)).hintKey).toBe('no-accent')
 })
 
-test('after a mistake, tapping him gives the strategy, and tapping again the hint for the mistake', () => {
-  expect(guide(choice, tap(1), CHECK, HINT).hintKey).toBe('strategy')
-  expect(guide(choice, tap(1), CHECK, HINT, HINT).hintKey).toBe('no-accent')
+test('after a mistake, the ladder passes the instruction and ends at the hint for that mistake', () => {
+  const tapped = (taps) => guide(choice, tap(1), CHECK, ...times(taps, HINT))
+  expect([tapped(1).hintKey, tapped(4).phase, tapped(5).hintKey]).toEqual(['strategy', 'asking', 'no-accent'])
 })
 
 test('after the second wrong try he explains', () => {
@@ -77,18 +102,15 @@ test.each(['first', 'second'])(
 )
 
 test.each([
-  [5, 'shown', 'celebrating', 'lapis.result.3', 'next', false],
-  [3, 'second', 'celebrating', 'lapis.result.2', 'next', false],
-  [1, 'shown', 'celebrating', 'lapis.result.1', 'again', false],
-  [0, 'second', 'encouraging', 'lapis.result.corrected', 'again', true],
-  [0, 'shown', 'encouraging', 'lapis.result.0', 'again', true],
-])(
-  'at a result of %i first tries and the rest %s he is %s',
-  (firsts, rest, mood, praise, suggestion, repeatRule) => {
-    const session = withOutcomes(choice, [...times(firsts, 'first'), ...times(5 - firsts, rest)])
-    expect(guideAtResult(session)).toEqual({ mood, praise, suggestion, repeatRule })
-  },
-)
+  [5, 'shown', 'celebrating', 'lapis.result.3', false],
+  [3, 'second', 'celebrating', 'lapis.result.2', false],
+  [1, 'shown', 'celebrating', 'lapis.result.1', false],
+  [0, 'second', 'encouraging', 'lapis.result.corrected', true],
+  [0, 'shown', 'encouraging', 'lapis.result.0', true],
+])('at a result of %i first tries and the rest %s he is %s', (firsts, rest, mood, praise, repeatRule) => {
+  const session = withOutcomes(choice, [...times(firsts, 'first'), ...times(5 - firsts, rest)])
+  expect(guideAtResult(session)).toEqual({ mood, praise, repeatRule })
+})
 
 test.each([
   ['review', 'lapis.result.assessment'],

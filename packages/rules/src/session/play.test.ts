@@ -33,6 +33,23 @@ test('after a wrong sort, every card stays where it is and none is marked', () =
   expect(triedOptions(session, sort)).toEqual([])
 })
 
+test('after a wrong sort, Check waits until a card has moved', () => {
+  const wrong = after(sort, drop(0, 0), drop(1, 1), drop(2, 1), drop(3, 1), CHECK)
+  expect(playAll(wrong, sort, [CHECK, CHECK, drop(0, 1), drop(0, 0), CHECK]).triesOnCurrent).toBe(1)
+  expect(playAll(wrong, sort, [drop(2, 0), CHECK]).outcomes).toEqual(['second'])
+})
+
+test('a clue is noted only when it comes before the first try, and costs nothing', () => {
+  expect(after(choice, HINT, HINT, tap(0), CHECK)).toMatchObject({ clued: [0], outcomes: ['first'] })
+  expect(after(choice, tap(1), CHECK, HINT, HINT).clued).toEqual([])
+})
+
+test('a lesson keeps the unfinished answer, which takes no move until it closes', () => {
+  const open = after(choice, tap(1), { type: 'lesson', at: 0 })
+  expect(playAll(open, choice, [tap(0), CHECK, HINT])).toBe(open)
+  expect(play(open, choice, { type: 'lesson', at: null })).toEqual(after(choice, tap(1)))
+})
+
 test('a tried option can be chosen again, and the second wrong try shows the answer in place', () => {
   const shown = { outcomes: ['shown'], triesOnCurrent: 2, placed: [0, _] }
   expect(after(trueFalse, tap(1), CHECK, tap(1), CHECK)).toMatchObject(shown)

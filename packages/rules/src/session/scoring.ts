@@ -1,4 +1,4 @@
-import type { Outcome, Session } from '../records'
+import type { Outcome, Session } from './record'
 
 export const POINTS_PER_LEVEL = 200
 export const POINTS: Record<Outcome, number> = { first: 10, second: 5, shown: 0 }

@@ -1,9 +1,11 @@
 import { dealSession } from '..'
 import formatOne from '../../fixtures/format-1.json'
+import formatTwo from '../../fixtures/format-2.json'
 import { App } from '../testing/app'
 import { choice } from '../testing/content'
 import { PLAN, seeded } from '../testing/playing'
 import { MemoryStore } from '../testing/store'
+import { toEntries } from './keys'
 
 const rows = (records, ...fields) => records.map((record) => fields.map((field) => record[field]))
 
@@ -15,7 +17,7 @@ describe('a full state of format 1', () => {
   })
 
   test('opens with no new damage, and keeps the value that was set aside', () => {
-    expect(app.kept).toMatchObject({ notSaved: false, newerData: false })
+    expect(app.state).toMatchObject({ notSaved: false, newerData: false })
     expect(app.saved.damage).toEqual([
       { key: `badges:${app.saved.profiles[2].id}`, raw: '{"version":1,"da', dismissed: false },
     ])
@@ -36,6 +38,44 @@ describe('a full state of format 1', () => {
       autoRead: true,
       activeProfileId: app.saved.profiles[0].id,
     })
+  })
+
+  test("gives each child the device's settings, as their own", async () => {
+    const inherited = {
+      uiLanguage: 'es',
+      font: 'dyslexic',
+      textScale: 1.25,
+      animations: false,
+      sounds: false,
+      autoRead: true,
+    }
+    const changed = await app.restart()
+    await changed.change({ uiLanguage: 'ar' })
+    expect(
+      Object.values((await changed.restart()).saved.learners).map(({ preferences }) => preferences),
+    ).toEqual([{ ...inherited, uiLanguage: 'ar' }, inherited, inherited])
+  })
+
+  test('opens the same after a kill at each write of the migration', async () => {
+    for (let writesLeft = 0; writesLeft < 14; writesLeft++) {
+      const dying = await App.open(Object.assign(new MemoryStore(formatOne), { writesLeft }))
+      expect([dying.saved, dying.state.notSaved]).toEqual([app.saved, writesLeft < 12])
+      expect((await dying.restart()).saved).toEqual(app.saved)
+    }
+  })
+
+  test('whose settings cannot be read at first still hands them to each child', async () => {
+    const late = await App.open(
+      Object.assign(new MemoryStore(formatOne), { failsRead: (key) => key === 'settings' }),
+    )
+    await late.send('gameScored', { points: 10 })
+    expect((await late.restart()).saved.learners).toEqual(app.saved.learners)
+  })
+
+  test('with a journal of its own has that replayed', async () => {
+    const store = new MemoryStore(formatOne)
+    store.put('journal', { profiles: formatOne.profiles.replace('280', '290') }, 1)
+    expect((await (await App.open(store)).restart()).profile.points).toBe(290)
   })
 
   test('keeps its progress and results', () => {
@@ -90,6 +130,13 @@ describe('a full state of format 1', () => {
     ])
     expect(gio.demos).toEqual(['choice', 'gapDrag', 'syllable', 'tapWord', 'sort'])
   })
+})
+
+test('a full state of format 2 opens with every stored value whole', async () => {
+  const app = await (await App.open(new MemoryStore(formatTwo))).restart()
+  const stored = Object.entries(formatTwo).map(([key, text]) => [key, JSON.parse(text).data])
+  expect(Object.fromEntries(toEntries(app.saved))).toMatchObject(Object.fromEntries(stored))
+  expect(app.state).toMatchObject({ notSaved: false, newerData: false })
 })
 
 test("an unchanged item keeps format 1's fingerprint, or an update would drop every paused session", () => {

@@ -1,126 +1,67 @@
+import { COLLECTION, parse as parsePartial } from 'partial-json'
 import * as v from 'valibot'
-import * as records from '../records'
-import { playerLevelFor } from '../session/scoring'
-import { newLearner, NOTHING_SAVED, type Learner, type Saved } from '../saved/state'
+import { damageRecord, settingsRecord } from '../records'
+import { LEARNER_COLLECTIONS } from '../saved/collections'
+import { fieldsOf, isObject, listOf, oneOf, type Collection } from '../saved/shapes'
+import { collectionOf, JOURNAL_KEY, type CollectionName } from './keys'
+import { FORMAT_VERSION, migrate } from './migrations'
 
-const FORMAT_VERSION = 1
-export const JOURNAL_KEY = 'journal'
-
-const DEVICE_COLLECTIONS = ['profiles', 'settings', 'damage'] as const
-const EMPTY_LEARNER = newLearner()
-const LEARNER_COLLECTIONS = Object.keys(EMPTY_LEARNER) as (keyof Learner)[]
-const EMPTY = { ...NOTHING_SAVED, ...EMPTY_LEARNER, journal: {} }
-
-type Collection = (typeof DEVICE_COLLECTIONS)[number] | keyof Learner | typeof JOURNAL_KEY
-
-/** What could be kept of a stored value, and whether that is all of it. */
-interface Salvage {
-  value: unknown
-  whole: boolean
-}
-type Reader = (data: unknown) => Salvage | null
-
-const anyObject = v.custom<Record<string, unknown>>(
-  (data) => typeof data === 'object' && !!data && !Array.isArray(data),
-)
-
-function exactly(schema: v.GenericSchema): Reader {
-  return (data) => (v.is(schema, data) ? { value: data, whole: true } : null)
+const COLLECTIONS: Record<CollectionName, Collection<unknown>> = {
+  journal: oneOf(v.record(v.string(), v.nullable(v.string())), {}),
+  // Only the id is needed to keep a child. `rebuildProfile` sees to the other fields.
+  profiles: listOf(v.object({ id: v.pipe(v.string(), v.nonEmpty()) })),
+  settings: fieldsOf(settingsRecord),
+  damage: listOf(damageRecord),
+  ...LEARNER_COLLECTIONS,
 }
 
-function listOf(readRecord: Reader): Reader {
-  return (data) => {
-    if (!Array.isArray(data)) return null
-    const kept = data.flatMap((record) => readRecord(record) ?? [])
-    return {
-      value: kept.map(({ value }) => value),
-      whole: kept.length === data.length && kept.every(({ whole }) => whole),
-    }
-  }
-}
+const versioned = v.object({
+  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  data: v.optional(v.unknown()),
+})
+const envelope = v.pipe(v.string(), v.parseJson(), versioned)
 
-function validFields(
-  data: Record<string, unknown>,
-  fields: Record<string, v.GenericSchema>,
-): Record<string, unknown> {
-  return Object.fromEntries(
-    Object.entries(fields).flatMap(([name, schema]) =>
-      v.is(schema, data[name]) ? [[name, data[name]]] : [],
-    ),
-  )
-}
-
-const readSettings: Reader = (data) => {
-  if (!v.is(anyObject, data)) return null
-  const value = validFields(data, records.settingsRecord.entries)
-  return { value, whole: Object.keys(value).length === Object.keys(data).length }
-}
-
-/** A profile holds the points, so it is kept for as long as its id and its points can be read. */
-const readProfile: Reader = (data) => {
-  if (v.is(records.profileRecord, data)) return { value: data, whole: true }
-  if (!v.is(v.pick(records.profileRecord, ['id', 'points']), data)) return null
-  const standIns = { name: '?', avatarColor: 0, startGrade: 1, createdAt: new Date(0).toISOString() }
-  const kept = validFields(data, records.profileRecord.entries)
-  return { value: { ...standIns, ...kept, playerLevel: playerLevelFor(data.points) }, whole: false }
-}
-
-const READERS: Record<Collection, Reader> = {
-  journal: exactly(v.record(v.string(), v.nullable(v.string()))),
-  profiles: listOf(readProfile),
-  settings: readSettings,
-  damage: listOf(exactly(records.damageRecord)),
-  progress: listOf(exactly(records.progressRecord)),
-  session: exactly(v.nullable(records.sessionRecord)),
-  results: listOf(exactly(records.resultRecord)),
-  missions: listOf(exactly(records.missionRecord)),
-  badges: listOf(exactly(records.badgeRecord)),
-  draws: listOf(exactly(records.drawRecord)),
-  demos: listOf(exactly(records.demoRecord)),
-}
-
-const envelope = v.pipe(
-  v.string(),
-  v.parseJson(),
-  v.object({ version: v.number(), data: v.optional(v.unknown()) }),
-)
+/** A quote inside a string is escaped, so this matches only where a record of a list begins. */
+const RECORD_START = /(?=\{"(?:id|profileId|topicId)":)/
 
 export interface Decoded {
   value: unknown
+  version: number
   state: 'whole' | 'damaged' | 'newer'
 }
 
-export function encode(data: unknown): string {
-  return JSON.stringify({ version: FORMAT_VERSION, data })
+export function encode(data: unknown, version = FORMAT_VERSION): string {
+  return JSON.stringify({ version, data })
 }
 
-export function decode(key: string, raw: string | null): Decoded {
-  const collection = key.split(':')[0] as Collection
-  const empty = EMPTY[collection]
-  if (raw === null) return { value: empty, state: 'whole' }
+/** The JSON up to its first fault. A string or number that was cut short is left out, since 28 is not 280. */
+function parseUpToFault(text: string): unknown {
+  try {
+    return parsePartial(text, COLLECTION)
+  } catch {
+    return undefined
+  }
+}
+
+/** Each record of a torn list is parsed by itself, so that those after the fault are kept too. */
+function parseTorn(key: string, raw: string): v.InferOutput<typeof versioned> {
+  const start = parseUpToFault(raw)
+  const version = v.is(versioned, start) ? start.version : FORMAT_VERSION
+  // A part of a journal would be a part of a change.
+  if (key === JOURNAL_KEY) return { version }
+  const isList = Array.isArray(COLLECTIONS[collectionOf(key)].empty)
+  if (isList && RECORD_START.test(raw)) return { version, data: raw.split(RECORD_START).map(parseUpToFault) }
+  return { version, data: isObject(start) ? start.data : undefined }
+}
+
+/** Brings a stored text up to the current format, and keeps as much of it as is valid. */
+export function decode(key: string, raw: string | undefined): Decoded {
+  const name = collectionOf(key)
+  const { empty, salvage } = COLLECTIONS[name]
+  if (raw === undefined) return { value: empty, version: FORMAT_VERSION, state: 'whole' }
   const parsed = v.safeParse(envelope, raw)
-  if (parsed.success && parsed.output.version > FORMAT_VERSION) return { value: empty, state: 'newer' }
-  const salvage = parsed.success ? READERS[collection](parsed.output.data) : null
-  return { value: salvage ? salvage.value : empty, state: salvage?.whole ? 'whole' : 'damaged' }
-}
-
-/** Storage key → its value. */
-export type Entries = Map<string, unknown>
-
-export function toEntries(saved: Saved): Entries {
-  return new Map<string, unknown>([
-    ...DEVICE_COLLECTIONS.map((name) => [name, saved[name]] as const),
-    ...Object.entries(saved.learners).flatMap(([profileId, learner]) =>
-      LEARNER_COLLECTIONS.map((name) => [`${name}:${profileId}`, learner[name]] as const),
-    ),
-  ])
-}
-
-/** The state that decoded entries stand for. A key that is not among them counts as empty. */
-export function fromEntries(entries: Entries): Saved {
-  const collect = (names: readonly Collection[], suffix: string): object =>
-    Object.fromEntries(names.map((name) => [name, entries.get(name + suffix) ?? EMPTY[name]]))
-  const device = collect(DEVICE_COLLECTIONS, '') as Omit<Saved, 'learners'>
-  const learners = device.profiles.map(({ id }) => [id, collect(LEARNER_COLLECTIONS, `:${id}`) as Learner])
-  return { ...device, learners: Object.fromEntries(learners) }
+  const { version, data } = parsed.success ? parsed.output : parseTorn(key, raw)
+  if (parsed.success && version > FORMAT_VERSION) return { value: empty, version, state: 'newer' }
+  const { value, whole } = salvage(migrate(name, version, data))
+  return { value, version, state: parsed.success && whole ? 'whole' : 'damaged' }
 }

@@ -1,4 +1,4 @@
-import { activeProfileOf, dealSession, drawItems, Keeper } from '..'
+import { activeProfileOf, dealSession, drawItems, Persistence } from '..'
 import { ITEMS, poolOf, TOPICS } from './content'
 import { attempt, movesFor, NEXT, PLAN, seeded } from './playing'
 import { MemoryStore } from './store'
@@ -11,7 +11,7 @@ const itemOf = (session) => BY_ID.get(session.itemIds[session.index])
 export const times = (count, value) => Array(count).fill(value)
 export const fieldsOf = (name, startGrade = 2) => ({ name, avatarColor: 3, startGrade })
 
-/** Does what the screens do, through the real Keeper. */
+/** Does what the screens do, through the real Persistence. */
 export class App {
   /** The local time. */
   clock = '2025-03-10T10:00'
@@ -20,15 +20,15 @@ export class App {
   constructor(store, onChange = () => {}) {
     this.store = store
     const now = () => ({ at: `${this.clock}:00.000Z`, date: this.clock.slice(0, 10), topics: TOPICS, newId })
-    this.keeper = new Keeper(store, now, (kept) => {
-      this.kept = kept
-      onChange(kept)
+    this.persistence = new Persistence(store, now, (state) => {
+      this.state = state
+      onChange(state)
     })
   }
 
   static async open(store = new MemoryStore()) {
     const app = new App(store)
-    await app.keeper.sync()
+    await app.persistence.sync()
     return app
   }
 
@@ -47,7 +47,7 @@ export class App {
   }
 
   get saved() {
-    return this.kept.saved
+    return this.state.saved
   }
 
   get profile() {
@@ -67,7 +67,7 @@ export class App {
   }
 
   dispatch(event) {
-    return this.keeper.dispatch(event)
+    return this.persistence.dispatch(event)
   }
 
   send(type, fields = {}) {
@@ -78,8 +78,18 @@ export class App {
     return this.dispatch({ type: 'profileCreated', id: name, fields: fieldsOf(name, startGrade) })
   }
 
+  switchTo(activeProfileId) {
+    return this.dispatch({ type: 'settingsChanged', changes: { activeProfileId } })
+  }
+
+  remove(id) {
+    return this.dispatch({ type: 'profileDeleted', id })
+  }
+
   change(changes) {
-    return this.dispatch({ type: 'settingsChanged', changes })
+    return this.profile
+      ? this.send('preferencesChanged', { changes })
+      : this.dispatch({ type: 'settingsChanged', changes })
   }
 
   deal(plan, items) {
@@ -88,7 +98,7 @@ export class App {
   }
 
   start(topicId = 'g1-t1', level = 1) {
-    return this.deal({ topicId, level }, drawItems(poolOf(topicId, level), [], this.random))
+    return this.deal({ topicId, level }, drawItems(poolOf(topicId, level), undefined, this.random))
   }
 
   async move(...moves) {
@@ -118,7 +128,7 @@ export class App {
       app.store.writesLeft = writes
       await act(app)
       stores.push(app.store.copy())
-      if (!app.kept.notSaved) return stores
+      if (!app.state.notSaved) return stores
     }
   }
 }

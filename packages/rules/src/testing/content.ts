@@ -41,7 +41,11 @@ export const sort = item('sort', {
 
 /** Six topics a grade, from g1-t1 to g5-t6. */
 export const TOPICS = GRADES.flatMap((grade) =>
-  [1, 2, 3, 4, 5, 6].map((order) => ({ id: `g${grade}-t${order}`, grade })),
+  [1, 2, 3, 4, 5, 6].map((order) => ({
+    id: `g${grade}-t${order}`,
+    grade,
+    restsOn: order === 2 && grade > 1 ? ['g1-t4'] : [],
+  })),
 )
 
 /** Twelve items, two of each type. */

@@ -1,11 +1,7 @@
 import { answersOf } from '@lapis/curriculum'
-import { dealSession, play } from '..'
+import { dealSession, play, seeded } from '..'
 
-/** A linear congruential generator: the same seed gives the same numbers. */
-export function seeded(seed = 1) {
-  let state = Math.imul(seed, 2654435761)
-  return () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32
-}
+export { seeded }
 
 export const SEEDS = Array.from({ length: 50 }, (_, seed) => seed)
 
@@ -41,6 +37,10 @@ export function wrongAnswer(item) {
   return [[other, place], ...rest.map(([at, slot]) => [slot === otherPlace ? first : at, slot])]
 }
 
+/** A sort can't be checked twice in the same state, so its second try has every card wrong. */
+export const secondWrongAnswer = (item) =>
+  item.type === 'sort' ? rightAnswer(item).map(([at, place]) => [at, 1 - place]) : wrongAnswer(item)
+
 export const byTaps = (item, answer) =>
   answer.flatMap(([at, place]) => (item.type === 'sort' ? [tap(at), tapGroup(place)] : [tap(at)]))
 
@@ -56,12 +56,12 @@ export const attempt = (item, answer, gesture = byTaps) => [
 const TRIES = {
   first: [rightAnswer],
   second: [wrongAnswer, rightAnswer],
-  shown: [wrongAnswer, wrongAnswer],
+  shown: [wrongAnswer, secondWrongAnswer],
 }
 
 export const movesFor = (item, outcome) => TRIES[outcome].flatMap((answer) => attempt(item, answer))
 
-export const PLAN = { id: 's', profileId: 'gio', kind: 'topic', topicId: 'g1-t1', level: 1, grade: null }
+export const PLAN = { id: 's', profileId: 'gio', kind: 'topic', topicId: 'g1-t1', level: 1 }
 
 export const playAll = (session, item, moves) => moves.reduce((now, move) => play(now, item, move), session)
 
