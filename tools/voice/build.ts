@@ -1,61 +1,80 @@
-import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs'
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
 import { clipFile, clipName, VOICE_FOLDER } from '../../packages/curriculum/src'
 import { clipsOnDisk } from './clips'
 import { fromRoot, fromTool } from './paths'
-import { clipsToMake, compareClips, fingerprint, type Manifest } from './plan'
+import { clipsToMake, compareClips, fingerprint } from './plan'
 import { pronounce } from './pronounce'
 import settings from './settings.json'
+import { shownStarts } from './shown'
+import { readTable, saveTable } from './tables'
 import { takeOf, type Take } from './takes'
 import { spokenTexts } from './texts'
-import { runWorkers, workerCount } from './workers'
+import { requireSetUp, runWorkers, workerCount } from './workers'
 
-const MANIFEST = fromTool('manifest.json')
 const RECORDINGS = fromTool('recordings')
 
 type Clip = { text: string; file: string; fingerprint: string } & (
   { sentences: Take[] } | { recording: string }
 )
 
+const hasSeveralWords = (text: string): boolean => /\s/.test(text)
+
 function describeClips(texts: string[]): Clip[] {
+  // The encoding is left out: a new bit rate is no reason to remake a clip.
+  const sound = [settings.speech, settings.lufs]
   const recordings = existsSync(RECORDINGS) ? readdirSync(RECORDINGS) : []
   return [...pronounce(texts)].map(([text, phonemes]) => {
     const clip = { text, file: fromRoot(clipFile(text)) }
     const recorded = recordings.find((file) => path.parse(file).name === clipName(text))
     if (!recorded) {
       const sentences = phonemes.map(takeOf)
-      return { ...clip, sentences, fingerprint: fingerprint(JSON.stringify([settings, sentences])) }
+      return { ...clip, sentences, fingerprint: fingerprint(JSON.stringify([sound, sentences])) }
     }
     const recording = path.join(RECORDINGS, recorded)
-    return { ...clip, recording, fingerprint: fingerprint(JSON.stringify(settings), readFileSync(recording)) }
+    return { ...clip, recording, fingerprint: fingerprint(JSON.stringify(sound), readFileSync(recording)) }
   })
 }
 
 async function build(texts: string[], workers: number): Promise<void> {
-  const manifest: Manifest = existsSync(MANIFEST) ? JSON.parse(readFileSync(MANIFEST, 'utf8')) : {}
+  const manifest = readTable('manifest')
+  const timings = readTable('timings')
   const names = texts.map(clipName).sort()
-  const saveManifest = (): void => {
-    const draft = fromRoot('.cache/voice/manifest.json')
-    const current = Object.fromEntries(names.map((name) => [name, manifest[name]]))
-    writeFileSync(draft, `${JSON.stringify(current, null, 2)}\n`)
-    renameSync(draft, MANIFEST)
+  const save = (): void => {
+    saveTable('timings', timings, names)
+    saveTable('manifest', manifest, names)
   }
 
-  for (const folder of [VOICE_FOLDER, '.cache/voice']) mkdirSync(fromRoot(folder), { recursive: true })
+  mkdirSync(fromRoot(VOICE_FOLDER), { recursive: true })
   const files = clipsOnDisk()
   const { orphans } = compareClips(texts, files)
-  const jobs = clipsToMake(describeClips(texts), files, manifest)
-  console.log(`${texts.length} texts: making ${jobs.length} clips, removing ${orphans.length}.`)
+  const clips = describeClips(texts)
+  const toMake = clipsToMake(clips, files, manifest)
+  const toTime = clips
+    .filter((clip) => 'sentences' in clip && hasSeveralWords(clip.text))
+    .filter((clip) => !timings[clipName(clip.text)] && !toMake.includes(clip))
+    .map((clip) => ({ ...clip, keep: true }))
+  console.log(
+    `${texts.length} texts: making ${toMake.length} clips, timing ${toTime.length}, removing ${orphans.length}.`,
+  )
 
   for (const file of orphans) rmSync(fromRoot(file))
-  saveManifest()
-  await runWorkers(['speak'], workers, jobs, (clip) => {
-    manifest[clipName(clip.text)] = clip.fingerprint
-    saveManifest()
-  })
+  save()
+  await runWorkers(
+    ['speak'],
+    workers,
+    [...toMake, ...toTime],
+    ({ text, fingerprint }, times: number[] | null) => {
+      manifest[clipName(text)] = fingerprint
+      timings[clipName(text)] =
+        times && hasSeveralWords(text) ? shownStarts(text, times).join(' ') : undefined
+      save()
+    },
+  )
 }
 
+requireSetUp()
 const { values } = parseArgs({ options: { workers: { type: 'string' }, show: { type: 'string' } } })
 const { show } = values
 if (show === undefined) void build(spokenTexts(), workerCount(values.workers))

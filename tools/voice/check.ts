@@ -1,22 +1,30 @@
+import { execFileSync } from 'node:child_process'
 import { parseArgs } from 'node:util'
-import { clipFile, clipName, promptSpeech, spokenOptions } from '../../packages/curriculum/src'
+import { clipFile, clipName, promptSpeech, spokenOptions, VOICE_FOLDER } from '../../packages/curriculum/src'
 import { loadCurriculum } from '../../packages/curriculum/src/load'
-import { spokenWords } from './errors'
-import { pictureWords, RECOGNISERS, transcribe } from './listen'
+import { clipsOnDisk } from './clips'
+import { spokenWords, timingErrors } from './errors'
+import { hearTimes, pictureWords, RECOGNISERS, transcribe, type Clip } from './listen'
 import { fromRoot } from './paths'
 import { fingerprint } from './plan'
 import { spokenTexts } from './texts'
-import { workerCount } from './workers'
+import { wordStarts } from './timings'
+import { fail, requireSetUp, workerCount } from './workers'
 
-const SAMPLE_SIZE = 300
 const SENTENCE_WORDS = 4
 const TARGET_ERROR_RATE = 0.05
+const TIMED_CLIPS = 50
+const TOLERANCE_SECONDS = 0.15
+const TARGET_ON_TIME = 0.9
 
 const { values } = parseArgs({
   options: {
     workers: { type: 'string' },
     seed: { type: 'string', default: '3' },
     whisper: { type: 'string', default: RECOGNISERS.judge },
+    sample: { type: 'string', default: '300' },
+    since: { type: 'string' },
+    timings: { type: 'boolean' },
     topic: { type: 'string', multiple: true },
   },
 })
@@ -29,10 +37,23 @@ function shuffled(texts: string[]): string[] {
     .map(({ text }) => text)
 }
 
+const clipOf = (text: string): Clip => ({ text, file: fromRoot(clipFile(text)) })
+
+/** The texts that have a clip, leaving out those that had one at the revision given with --since. */
+function toCheck(texts: string[]): string[] {
+  const clips = new Set(clipsOnDisk())
+  if (values.since) {
+    const listing = ['ls-tree', '-r', '--name-only', values.since, '--', VOICE_FOLDER]
+    for (const file of execFileSync('git', listing, { cwd: fromRoot(), encoding: 'utf8' }).split('\n'))
+      clips.delete(file)
+  }
+  return shuffled(texts.filter((text) => clips.has(clipFile(text))))
+}
+
 /** Prints what was misheard and the totals, and returns the word error rate. */
 async function listenTo(title: string, texts: string[]): Promise<number> {
-  const clips = texts.map((text) => ({ text, file: fromRoot(clipFile(text)) }))
-  const hearings = await transcribe(clips, values.whisper, workerCount(values.workers))
+  if (texts.length === 0) return 0
+  const hearings = await transcribe(texts.map(clipOf), values.whisper, workerCount(values.workers))
   const misheard = hearings.filter(({ errors }) => errors > 0)
   for (const { text, heard } of misheard)
     console.log(`${clipName(text)}  ${JSON.stringify(text)} heard as ${JSON.stringify(heard)}`)
@@ -46,19 +67,46 @@ async function listenTo(title: string, texts: string[]): Promise<number> {
   return errors / words
 }
 
+/** Prints the words whose start is far from Whisper's and the totals, and returns the share of the others. */
+async function checkTimings(texts: string[]): Promise<number> {
+  const heard = await hearTimes(texts.map(clipOf), values.whisper, workerCount(values.workers))
+  const isClose = (error: number): boolean => Math.abs(error) <= TOLERANCE_SECONDS
+  const errors = texts.flatMap((text) => {
+    const own = timingErrors(text, wordStarts(text) ?? [], heard.get(text) ?? [])
+    if (!own.every(isClose))
+      console.log(
+        `${clipName(text)}  ${JSON.stringify(text)} late by ${own.map((error) => error.toFixed(2)).join(' ')} s`,
+      )
+    return own
+  })
+  const close = errors.filter(isClose).length
+  console.log(
+    `Timings: ${close} of ${errors.length} words in ${texts.length} clips are within ${1000 * TOLERANCE_SECONDS} ms,`,
+    `${((100 * close) / errors.length).toFixed(1)}%`,
+  )
+  return close / errors.length
+}
+
 async function checkSample(): Promise<void> {
-  const sentences = spokenTexts().filter((text) => text.split(/\s+/).length >= SENTENCE_WORDS)
-  const errorRate = await listenTo('Sentences', shuffled(sentences).slice(0, SAMPLE_SIZE))
-  await listenTo('Grade 1 picture words', shuffled(pictureWords()))
+  const sentences = toCheck(spokenTexts().filter((text) => text.split(/\s+/).length >= SENTENCE_WORDS))
+  if (sentences.length === 0) fail('There are no clips to check.')
+  const timed = sentences.filter((text) => wordStarts(text)).slice(0, TIMED_CLIPS)
+  if (timed.length === 0) fail('No clip has timings. Run: npm run voice')
+  if ((await checkTimings(timed)) < TARGET_ON_TIME) process.exitCode = 1
+  if (values.timings) return
+  const errorRate = await listenTo('Sentences', sentences.slice(0, Number(values.sample)))
+  await listenTo('Grade 1 picture words', toCheck(pictureWords()))
   if (errorRate > TARGET_ERROR_RATE) process.exitCode = 1
 }
 
 async function checkTopics(topics: string[]): Promise<void> {
   const items = topics.flatMap((topic) => loadCurriculum(topic).items)
   const texts = items.flatMap((item) => [promptSpeech(item), ...spokenOptions(item)])
-  await listenTo('Prompts and options', shuffled(texts))
+  await listenTo('Prompts and options', toCheck(texts))
 }
 
 if (!Object.values(RECOGNISERS).includes(values.whisper))
-  throw new Error(`--whisper takes one of ${Object.values(RECOGNISERS).join(', ')}`)
+  fail(`--whisper takes one of ${Object.values(RECOGNISERS).join(', ')}`)
+if (!/^[1-9]\d*$/.test(values.sample)) fail('--sample takes a whole number from 1 up')
+requireSetUp()
 void (values.topic ? checkTopics(values.topic) : checkSample())

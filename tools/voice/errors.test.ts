@@ -1,4 +1,4 @@
-import { shareOut, spokenWords, wordErrors } from './errors'
+import { shareOut, spokenWords, timingErrors, wordErrors } from './errors'
 
 test.each([
   ["L'APE È QUI.", "l'ape e qui", 0],
@@ -20,4 +20,12 @@ test.each([
 ])('the transcript %j is shared out among its texts', (heard, parts) => {
   const texts = ['Rana.', 'Il gatto dorme.', 'SOLE'].map(spokenWords)
   expect(shareOut(texts, spokenWords(heard)).map((words) => words.join(' '))).toEqual(parts)
+})
+
+test('a start is compared with the same word as heard, and a word not heard is a miss', () => {
+  const heard = [
+    [" L'ape", 0],
+    [' vola.', 1.5],
+  ]
+  expect(timingErrors("L'ape ___ non vola.", [25, 50, 75, 100], heard)).toEqual([0.25, Infinity, -0.5])
 })

@@ -1,9 +1,9 @@
 import { isMark, toScript } from './script'
+import { unstretched } from './stretch'
 
 /** The words of a text as they are said, so that "B" and "bi" match. Accents and punctuation are ignored. */
 export function spokenWords(text: string): string[] {
-  return toScript(text)
-    .join(' ')
+  return unstretched(toScript(text).join(' '))
     .normalize('NFD')
     .replace(/\p{M}/gu, '')
     .split(/[ ']/)
@@ -38,4 +38,27 @@ export function shareOut(texts: string[][], heard: string[]): string[][] {
   const totals = before.map((cost, cut) => cost + (after[heard.length - cut] ?? 0))
   const cut = totals.lastIndexOf(Math.min(...totals))
   return [heard.slice(0, cut), ...shareOut(rest, heard.slice(cut))]
+}
+
+export type TimedWord = [word: string, seconds: number]
+
+/**
+ * For each shown word, the seconds by which its start (in hundredths) comes after the one that was heard.
+ * A word that was not heard is infinitely far off. Gaps and lone marks are left out.
+ */
+export function timingErrors(text: string, starts: number[], heard: TimedWord[]): number[] {
+  const shown = text
+    .split(/\s+/)
+    .flatMap((token, index) =>
+      /[\p{L}\d]/u.test(token) ? [{ token, start: (starts[index] ?? Infinity) / 100 }] : [],
+    )
+  const parts = heard.flatMap(([word, seconds]) => spokenWords(word).map((part) => ({ part, seconds })))
+  const shares = shareOut(
+    shown.map(({ token }) => spokenWords(token)),
+    parts.map(({ part }) => part),
+  )
+  return shown.map(({ start }, index) => {
+    const [first] = parts.splice(0, shares[index]?.length ?? 0)
+    return first ? start - first.seconds : Infinity
+  })
 }

@@ -19,6 +19,8 @@ const KOKORO_SYMBOLS: [RegExp, string][] = [
   [/t\^ʃ/g, 'ʧ'],
   [/s\^s/g, 'S'],
   [/\^|ˌ|\u032a/g, ''],
+  // A number stays one word, so that the words of a script and of its phonemes pair up.
+  [/ /g, ''],
   [/ɪ/g, 'i'],
   [/ʊ/g, 'u'],
   [/(?<=[aeiouɛɔ])ː/g, ''],

@@ -1,8 +1,6 @@
 import { createHash } from 'node:crypto'
 import { clipFile, clipName } from '../../packages/curriculum/src'
-
-/** A clip's name → the fingerprint of what it was made from. */
-export type Manifest = Record<string, string>
+import type { Table } from './tables'
 
 export function fingerprint(...sources: (string | Buffer)[]): string {
   return sources
@@ -25,7 +23,7 @@ export function compareClips(texts: string[], files: string[]): { missing: strin
 export function clipsToMake<Clip extends { text: string; fingerprint: string }>(
   clips: Clip[],
   files: string[],
-  manifest: Manifest,
+  manifest: Table,
 ): Clip[] {
   const present = new Set(files)
   const exists = (clip: Clip): boolean => present.has(clipFile(clip.text))

@@ -5,6 +5,7 @@ import { namedTexts } from '../../packages/curriculum/src/schema'
 import { fromTool } from './paths'
 import { corrector, toPhonemes, wordsToLookUp, type Lookup } from './phonemes'
 import { toScript } from './script'
+import { stretch, unstretched } from './stretch'
 
 function askEspeak(words: string[]): Lookup {
   const answers = execFileSync('espeak-ng', ['-q', '-v', 'it', '--ipa', '--tie=^'], {
@@ -22,7 +23,11 @@ function askEspeak(words: string[]): Lookup {
 export function pronounce(texts: string[]): Map<string, string[]> {
   const source = readFileSync(fromTool('corrections.yaml'), 'utf8')
   const correct = corrector(readYaml('corrections', source, namedTexts))
-  const scripts = texts.map((text) => [text, toScript(text).map(correct)] as const)
-  const lookup = askEspeak([...new Set(scripts.flatMap(([, script]) => script.flatMap(wordsToLookUp)))])
-  return new Map(scripts.map(([text, script]) => [text, script.map((line) => toPhonemes(line, lookup))]))
+  const scripts = texts.map((text) => [text, toScript(text)] as const)
+  const plain = (line: string): string => correct(unstretched(line))
+  const lookup = askEspeak([
+    ...new Set(scripts.flatMap(([, script]) => script.map(plain).flatMap(wordsToLookUp))),
+  ])
+  const phonemesOf = (line: string): string => stretch(line, toPhonemes(plain(line), lookup))
+  return new Map(scripts.map(([text, script]) => [text, script.map(phonemesOf)]))
 }

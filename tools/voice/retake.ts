@@ -7,7 +7,7 @@ import { fromRoot } from './paths'
 import { pronounce } from './pronounce'
 import settings from './settings.json'
 import { saveTake, takeOf, type Take } from './takes'
-import { runWorkers, workerCount } from './workers'
+import { requireSetUp, runWorkers, workerCount } from './workers'
 
 const FOLDER = fromRoot('.cache/voice/takes')
 
@@ -36,4 +36,5 @@ const { values, positionals } = parseArgs({
   options: { workers: { type: 'string' } },
   allowPositionals: true,
 })
+requireSetUp()
 void retake(positionals.length > 0 ? positionals : pictureWords(), workerCount(values.workers))

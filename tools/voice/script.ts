@@ -1,4 +1,5 @@
 import { GAP } from '../../packages/curriculum/src'
+import { isStretched } from './stretch'
 
 /** A script is lower-case words and these marks, with a space between them. `|` is the shortest pause. */
 export const isMark = (token: string): boolean => /^[|,:….?!]$/.test(token)
@@ -44,6 +45,7 @@ function namesLetter(letter: string, before: string, after: string, inCapitals: 
 function sayLetters(text: string): string {
   const inCapitals = text.replace(/«.»/g, '') === text.replace(/«.»/g, '').toUpperCase()
   return text.replace(/(?<!\p{L})[a-z]+(?![\p{L}'])/giu, (word, at: number) => {
+    if (isStretched(word)) return word
     if (text[at - 1] === "'") return word.length === 1 ? spell(word) : word
     if (word.length > 1)
       return syllableCount(word) === 0 || /^c?qu$/i.test(word) ? setApart(spell(word)) : word
@@ -74,6 +76,11 @@ function sayQuotes(text: string): string {
     .replace(/»\s*(?=\p{L})/gu, ' ')
 }
 
+/** A stretched sound with no word round it becomes a sentence of its own, which is pause enough. */
+function sayLoneSounds(text: string): string {
+  return text.replace(/[\s|,:…]*(?<![\p{L}'])((\p{L})\2{2,})(?![\p{L}'])[\s|,:…]*/gu, '. $1. ')
+}
+
 function tokens(text: string): string[] {
   const marked = sayQuotes(sayLetters(saySyllables(sayElisions(text))))
     .toLowerCase()
@@ -81,7 +88,7 @@ function tokens(text: string): string[] {
     .replaceAll('\n', '.')
     .replaceAll(';', ':')
     .replace(/[()]/g, ',')
-  return marked.match(/\p{L}+('\p{L}+)*|\d+|[|,:….?!]/gu) ?? []
+  return sayLoneSounds(marked).match(/\p{L}+('\p{L}+)*|\d+|[|,:….?!]/gu) ?? []
 }
 
 const strength = (mark: string): number => '|,:.!?…'.indexOf(mark)

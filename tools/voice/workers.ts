@@ -1,4 +1,5 @@
-import { spawn } from 'node:child_process'
+import { spawn, spawnSync } from 'node:child_process'
+import { existsSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
 import { createInterface } from 'node:readline'
 import { fromRoot, fromTool } from './paths'
@@ -6,9 +7,24 @@ import { fromRoot, fromTool } from './paths'
 const PYTHON = fromRoot('.cache/voice/python/bin/python')
 const PROGRESS_LINES = 200
 
+/** Stops with a plain message. */
+export function fail(message: string): never {
+  console.error(message)
+  process.exit(1)
+}
+
+/** Stops before any file is touched if a part of the tool is not installed. */
+export function requireSetUp(): void {
+  // Set-up writes this model last.
+  if (!existsSync(fromRoot('.cache/voice/whisper-large-v3-turbo/model.bin')))
+    fail('The voice tool is not set up. Run: npm run voice:setup (see docs/voice.md)')
+  if (spawnSync('espeak-ng', ['--version']).error)
+    fail('The voice tool needs espeak-ng. Run: sudo apt install espeak-ng, or brew install espeak-ng')
+}
+
 export function workerCount(option: string | undefined): number {
   const count = Number(option ?? availableParallelism())
-  if (!Number.isInteger(count) || count < 1) throw new Error('--workers takes a whole number from 1 up')
+  if (!Number.isInteger(count) || count < 1) fail('--workers takes a whole number from 1 up')
   return count
 }
 
@@ -27,9 +43,6 @@ export async function runWorkers<Job, Answer>(
     const child = spawn(PYTHON, [fromTool('engine', `${worker}.py`), ...options], {
       stdio: ['pipe', 'pipe', 'inherit'],
       env: { ...process.env, OMP_NUM_THREADS: '1', OPENBLAS_NUM_THREADS: '1', PYTHONUTF8: '1' },
-    })
-    child.on('error', (cause) => {
-      throw new Error('The voice engine is not installed: run npm run voice:setup', { cause })
     })
     const answers = createInterface({ input: child.stdout })[Symbol.asyncIterator]()
     for (let job = waiting.shift(); job; job = waiting.shift()) {

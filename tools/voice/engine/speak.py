@@ -1,13 +1,18 @@
-"""Worker: reads one job a line, {file, sentences: [[phonemes, take]]} or {file, recording}, and writes its clip."""
+"""Worker: reads one job a line, {file, sentences: [[phonemes, take]]} or {file, recording}, and writes its clip.
+
+It answers with the times of the clip's words, or null for a recording. A job with {keep: true} is only timed.
+"""
 
 import hashlib
 import json
 import os
 import sys
 
+import av
 import numpy as np
 import pyloudnorm
 import soundfile
+from align import clip_times
 from cache import CACHE, SETTINGS
 from kokoro import RATE, pause, say
 from scipy import signal
@@ -60,16 +65,29 @@ def level(sound: np.ndarray) -> np.ndarray:
     return sound * min(10 ** ((SETTINGS["lufs"] - loudness) / 20), PEAK / np.abs(sound).max())
 
 
+def write(clip: np.ndarray, file: str, stretched: bool) -> None:
+    """A lone word or a stretched sound has no context to be guessed from, so it gets more bits."""
+    mp3 = SETTINGS["mp3"]
+    fine = stretched or len(clip) < mp3["fineBelowSeconds"] * RATE
+    frame = av.AudioFrame.from_ndarray(level(clip).astype(np.float32)[None], "fltp", "mono")
+    frame.sample_rate = RATE
+    with av.open(DRAFT, "w", options={"id3v2_version": "0"}) as output:
+        stream = output.add_stream(
+            "libmp3lame",
+            mp3["rate"],
+            layout="mono",
+            bit_rate=1000 * mp3["fineKbps" if fine else "kbps"],
+            options={"abr": "1", "cutoff": str(mp3["cutoffHz"]), "compression_level": "2"},
+        )
+        output.mux([*stream.encode(frame), *stream.encode()])
+    DRAFT.replace(file)
+
+
 SENTENCES.mkdir(exist_ok=True)
 for line in sys.stdin:
     job = json.loads(line)
-    clip = read_recording(job["recording"]) if "recording" in job else synthesise(job["sentences"])
-    soundfile.write(
-        DRAFT,
-        signal.resample_poly(level(clip), SETTINGS["mp3Rate"], RATE),
-        SETTINGS["mp3Rate"],
-        compression_level=SETTINGS["mp3Compression"],
-        bitrate_mode="VARIABLE",
-    )
-    DRAFT.replace(job["file"])
-    print(json.dumps(job["file"]), flush=True)
+    sentences = job.get("sentences", [])
+    if not job.get("keep"):
+        clip = synthesise(sentences) if sentences else read_recording(job["recording"])
+        write(clip, job["file"], any("~" in sentence for sentence, _ in sentences))
+    print(json.dumps(clip_times(sentences, job["file"]) if sentences else None), flush=True)
