@@ -5,7 +5,8 @@ export type Mark = { x: number; y: number; width: number; height: number } & (
   | ({ kind: 'text'; text: string } & Type)
   | { kind: 'picture'; svg: string }
   | { kind: 'frame'; radius: number }
-  | { kind: 'band' | 'dot' }
+  | { kind: 'highlight'; tint: string }
+  | { kind: 'band' | 'divider' | 'dot' }
 )
 
 export interface Block {
@@ -36,6 +37,8 @@ export const drawing = (svg: string, size: number): Block =>
 
 export const frame = (width: number, height: number, radius: number): Block =>
   single({ kind: 'frame', radius, x: 0, y: 0, width, height })
+
+export const divider = (width: number): Block => single({ kind: 'divider', x: 0, y: 0, width, height: 0.5 })
 
 export const dot = (size: number): Block => single({ kind: 'dot', x: 0, y: 0, width: size, height: size })
 
@@ -88,6 +91,20 @@ export function framed(block: Block, sides: number, ends: number): Block {
 export function banded(block: Block, sides: number, ends: number): Block {
   const size = { width: block.width + sides * 2, height: block.height + ends * 2 }
   return { ...size, marks: [{ kind: 'band', x: 0, y: 0, ...size }, ...moved(block, sides, ends)] }
+}
+
+/** The block on a tint, with a line around it that remains when a photocopier loses the tint. */
+export function highlighted(block: Block, tint: string): Block {
+  const room = within(block, block.width + 5, block.height, CENTRE)
+  const ground: Mark = {
+    kind: 'highlight',
+    tint,
+    x: 0.5,
+    y: 1,
+    width: room.width - 1,
+    height: room.height - 2,
+  }
+  return { ...room, marks: [ground, ...room.marks] }
 }
 
 /** Fills each group with as many of the parts as fit, in order. A part too large for any group gets its own. */

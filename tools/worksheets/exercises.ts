@@ -1,4 +1,5 @@
-import { answersOf, type Item } from '@lapis/curriculum'
+import { answersOf, isStatement, type Item } from '@lapis/curriculum'
+import { isChoiceOrGap } from '@lapis/curriculum/src/lint/text'
 import { dealSession, shuffled } from '@lapis/rules'
 import { createHash } from 'node:crypto'
 import { pencilInstruction } from './wording'
@@ -18,12 +19,12 @@ const keyPlace = (item: Item): number => item.options.indexOf(answersOf(item)[0]
 
 /** Deals the options as the app does, and again if a third key running would stand in the same place. */
 function dealt(item: Item, before: Item[], random = seededBy(item.id)): Item {
-  const { id, type, topicId, level } = item
+  const { id, topicId, level } = item
   const plan = { id, profileId: id, kind: 'topic', topicId, level, grade: null } as const
   const { order } = dealSession(plan, [item], random).dealt[0]!
   const result = { ...item, options: order.map((option) => item.options[option]!) }
   const run = before.slice(-2).filter((earlier) => keyPlace(earlier) === keyPlace(result))
-  const pickOne = (type === 'choice' || type === 'gapDrag') && answersOf(item).length === 1
+  const pickOne = isChoiceOrGap(item) && answersOf(item).length === 1
   return pickOne && run.length === 2 ? dealt(item, before, random) : result
 }
 
@@ -36,9 +37,9 @@ export function exercisesOf(items: Item[], strings: Record<string, string>): Exe
     groups.set(name, [...before, dealt(item, before)])
   }
   return [...groups.values()].map((group) => {
-    const { id, type, instructionKey } = group[0]!
+    const first = group[0]!
     // Statements are often written true and false by turns.
-    const ordered = (type === 'trueFalse' ? shuffled(group, seededBy(id)) : group) as Exercise['items']
-    return { instruction: pencilInstruction(ordered, strings[instructionKey]!), items: ordered }
+    const ordered = (isStatement(first) ? shuffled(group, seededBy(first.id)) : group) as Exercise['items']
+    return { instruction: pencilInstruction(ordered, strings[first.instructionKey]!), items: ordered }
   })
 }

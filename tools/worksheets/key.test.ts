@@ -8,6 +8,11 @@ test.each([
   [gap('Canta ___ albero.', "sull'"), "sull'  —  Canta sull'albero."],
   [gap('Ne voglio un ___ anche io.', "po'"), "po'  —  Ne voglio un po' anche io."],
   [gap('Come stai___', '?'), '« ? »  —  Come stai?'],
+  [gap('Ada ___ fame e va ___ casa.', 'ha', 'a'), 'ha · a  —  Ada ha fame e va a casa.'],
+  [
+    { ...gap('Il re ___ ride ___', 'soggetto', 'predicato'), labels: true },
+    'Il re: soggetto · ride: predicato',
+  ],
   [{ type: 'choice', promptIt: 'Chi è?', answer: 'Ada' }, 'Ada'],
   [{ type: 'syllable', answer: ['ME', 'LA'] }, 'ME-LA'],
   [{ type: 'tapWord', options: ['C', 'A', 'S', 'A'], answer: ['A'] }, 'A · A'],

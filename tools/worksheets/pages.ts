@@ -1,24 +1,13 @@
 // A worksheet's three A4 pages. Printed on both sides, the pupil's two make one leaf and the key another.
-import type { Item, Topic, Worksheet } from '@lapis/curriculum'
+import type { Item, Lesson, Topic, Worksheet } from '@lapis/curriculum'
 import type { Curriculum } from '@lapis/curriculum/src/load'
-import {
-  banded,
-  column,
-  framed,
-  line,
-  moved,
-  paragraph,
-  row,
-  space,
-  tallest,
-  within,
-  type Block,
-  type Mark,
-} from './blocks'
+import { banded, column, line, moved, paragraph, row, space, within, type Block, type Mark } from './blocks'
 import { exercisesOf, type Exercise } from './exercises'
+import { withoutGiveaways } from './giveaways'
 import { keyOf, readAloud } from './key'
 import { lapis } from './pictures'
 import { questions } from './questions'
+import { schemaTable, type PrintedRow } from './schema'
 import { suitsPaper } from './wording'
 
 export interface Sheet {
@@ -49,25 +38,14 @@ function nameAndDate(topic: Topic): Block {
   return column([space(0, 6), row([within(field('Nome', 38), WIDTH - date.width), date])])
 }
 
-function heading(topic: Topic, title: string): Block {
-  const dog = lapis(72)
-  const size = topic.grade === 1 ? 15 : 14
-  const width = WIDTH - dog.width - 8 - 24
-  const card = column(
-    [
-      paragraph(topic.explanationIt, { size }, width),
-      paragraph(`${cased('Esempio', topic)}: ${topic.exampleIt}`, { size, heavy: true }, width),
-    ],
-    5,
-  )
-  return column(
-    [
-      nameAndDate(topic),
-      paragraph(cased(title, topic), { size: 24, heavy: true }, WIDTH),
-      row([dog, framed(within(card, width), 12, 8)], 8),
-    ],
-    8,
-  )
+function heading(topic: Topic, title: string, rows: PrintedRow[]): Block {
+  const dog = lapis(64)
+  const width = WIDTH - dog.width - 8
+  const words = column([
+    paragraph(cased(title, topic), { size: 22, heavy: true }, width),
+    paragraph(topic.explanationIt, { size: 13 }, width),
+  ])
+  return column([nameAndDate(topic), row([dog, words], 8), schemaTable(rows, WIDTH)], 8)
 }
 
 function band(text: string, size: number): Block {
@@ -82,8 +60,11 @@ function numbered(number: number, block: Block, size: number): Block {
   return row([within(line(`${number}.`, { size, heavy: true }), NUMBER, middle * 2), block], 0, 0)
 }
 
+const leastHeightOf = (page: Block[]): number =>
+  page.reduce((sum, { height }) => sum + BETWEEN.least + height, -BETWEEN.least)
+
 /** The pupil's two pages, as even as the exercises allow, or undefined if these don't fit. */
-function pupilPages(topic: Topic, title: string, exercises: Exercise[]): Block[][] | undefined {
+function pupilPages(topic: Topic, top: Block, exercises: Exercise[]): Block[][] | undefined {
   const size = TYPE_SIZES[topic.grade]
   const order = exercises.flatMap(({ items }) => items)
   const entries = exercises.flatMap(({ instruction, items }) => {
@@ -95,14 +76,13 @@ function pupilPages(topic: Topic, title: string, exercises: Exercise[]): Block[]
       return { opening: column([told, block], 12), block, opens: index === 0 }
     })
   })
-  const top = heading(topic, title)
   // An exercise that runs over repeats its instruction, so that nobody has to turn back for it.
   const set = (page: typeof entries): Block[] =>
     page.map(({ opening, block, opens }, index) => (opens || index === 0 ? opening : block))
   return entries
     .map(({ opens }, turn) => {
       const pages = [[top, ...set(entries.slice(0, turn))], set(entries.slice(turn))]
-      const fullest = tallest(pages.map((page) => column(page, BETWEEN.least)))
+      const fullest = Math.max(...pages.map(leastHeightOf))
       return { pages, fullest, cost: fullest + (opens ? 0 : SPLIT_COST) }
     })
     .filter(({ fullest }) => fullest <= HEIGHT)
@@ -138,7 +118,7 @@ function byTurns(exercises: Exercise[]): string[] {
     .map(({ id }) => id)
 }
 
-export function sheetOf(worksheet: Worksheet, { topics, items, strings }: Curriculum): Sheet {
+export function sheetOf(worksheet: Worksheet, { topics, items, lessons, strings }: Curriculum): Sheet {
   const topic = topics.find(({ id }) => id === worksheet.topicId)!
   const title = strings[worksheet.titleKey]!
   // The letter tells the adult the level, and tells the class nothing.
@@ -151,28 +131,26 @@ export function sheetOf(worksheet: Worksheet, { topics, items, strings }: Curric
       A4.height - MARGIN - 13,
     ),
   ]
-  const pool = items.filter(
-    (item) => item.topicId === topic.id && item.level === worksheet.difficulty && suitsPaper(item),
-  )
-  const set = (ids: string[]): { printed: Item[]; pages?: Block[][] } => {
+  const isOwn = ({ topicId, level }: Item | Lesson): boolean =>
+    topicId === topic.id && level === worksheet.difficulty
+  const lesson = lessons.find(isOwn)
+  if (!lesson) throw new Error(`${worksheet.id}: the level has no schema`)
+  const { rows, items: pool } = withoutGiveaways(lesson.schema, items.filter(isOwn).filter(suitsPaper))
+  const top = heading(topic, title, rows)
+  const set = (ids: string[]): Sheet | undefined => {
     const exercises = exercisesOf(
       pool.filter(({ id }) => ids.includes(id)),
       strings,
     )
-    return {
-      printed: exercises.flatMap((exercise) => exercise.items),
-      pages: pupilPages(topic, title, exercises),
-    }
+    const printed = exercises.flatMap((exercise) => exercise.items)
+    const pages = pupilPages(topic, top, exercises)
+    const key = pages && keyPage(worksheet, title, printed)
+    if (!key || key.height > HEIGHT) return undefined
+    return { title, items: printed, pages: [...pages.map(spaced), key].map(withFooter) }
   }
   const wanted = byTurns(exercisesOf(pool, strings))
-  const whole = set(wanted)
-  const { printed, pages } = whole.pages
-    ? whole
-    : set(wanted.reduce<string[]>((kept, id) => (set([...kept, id]).pages ? [...kept, id] : kept), []))
-  if (!pages) throw new Error(`${worksheet.id}: no item fits on the page`)
-  return {
-    title,
-    items: printed,
-    pages: [...pages.map(spaced), keyPage(worksheet, title, printed)].map(withFooter),
-  }
+  const sheet =
+    set(wanted) ?? set(wanted.reduce<string[]>((kept, id) => (set([...kept, id]) ? [...kept, id] : kept), []))
+  if (!sheet) throw new Error(`${worksheet.id}: no item fits on the page`)
+  return sheet
 }

@@ -25,8 +25,14 @@ function draw(pdf: PDFKit.PDFDocument, mark: Mark): void {
     case 'frame':
       pdf.roundedRect(x, y, width, height, mark.radius).lineWidth(1).stroke('#444')
       break
+    case 'highlight':
+      pdf.roundedRect(x, y, width, height, 3).lineWidth(0.7).fillAndStroke(mark.tint, '#333')
+      break
     case 'band':
       pdf.rect(x, y, width, height).fill('#e9e9e9')
+      break
+    case 'divider':
+      pdf.rect(x, y, width, height).fill('#777')
       break
     case 'dot':
       pdf.circle(x + width / 2, y + height / 2, width / 2).fill('#000')

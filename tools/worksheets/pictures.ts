@@ -1,4 +1,5 @@
-import { parsePicture } from '@lapis/curriculum'
+import { parsePicture, type Sign } from '@lapis/curriculum'
+import { signs } from '@lapis/theme'
 import stills from '../../mobile/assets/guide/stills.json'
 import { pictureSvg } from '../content/pictures'
 import { CENTRE, column, drawing, row, space, type Block } from './blocks'
@@ -12,6 +13,12 @@ function outlined(svg: string): string {
 }
 
 export const lapis = (size: number): Block => drawing(stills.explaining, size)
+
+export function signShape(sign: Sign, size: number): Block {
+  const { path, color } = signs[sign]
+  const shape = `<path d="${path}" fill="${color}"/>`
+  return drawing(outlined(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24">${shape}</svg>`), size)
+}
 
 /** Several of a thing stand in one row up to three, and in two rows beyond. */
 export function picture(named: string | undefined, size: number): Block {

@@ -1,5 +1,14 @@
 // How each type of item is set on paper.
-import { answersOf, GAP, type Item } from '@lapis/curriculum'
+import {
+  answersOf,
+  GAP,
+  isSign,
+  isStatement,
+  labelledParts,
+  lookMarks,
+  type Item,
+  type ItemType,
+} from '@lapis/curriculum'
 import { lettersOf } from '@lapis/curriculum/src/lint/text'
 import {
   CENTRE,
@@ -17,7 +26,9 @@ import {
   within,
   type Block,
 } from './blocks'
-import { picture } from './pictures'
+import type { Type } from './fonts'
+import { markedParagraph } from './marked'
+import { picture, signShape } from './pictures'
 import { isSpelledOut, isTicked } from './wording'
 
 export interface Setting {
@@ -32,6 +43,8 @@ const PICTURE = 46
 const SMALL_PICTURE = 36
 const APART = 22
 const LONGEST_BLANK = 28
+/** Room to write «complemento» by hand. */
+const LABEL = 135
 
 /** Wide enough for the longest option in a child's hand, and so no clue to the right one. */
 function blankFor({ options }: Item): string {
@@ -69,32 +82,57 @@ function sentenceToMark(item: Item, { items }: Setting): string {
   return parts.map((part) => part.replace(/^ /, divider)).join('') + rest
 }
 
-function promptOf(item: Item, setting: Setting): Block {
-  const { size, width } = setting
-  // "L O T?" reads as three letters on paper, and the groups themselves ask the same.
-  if (item.groups && lettersOf(item.promptIt) === lettersOf(item.groups.join(' o '))) return space(0)
-  if (item.promptIt.length === 1)
-    return framed(
-      within(line(item.promptIt, { size: size * 1.25, heavy: true }), size * 1.4, 0, CENTRE),
-      6,
-      1,
-    )
-  const written = item.type === 'gapDrag' || item.type === 'tapWord'
-  const text = item.type === 'tapWord' ? sentenceToMark(item, setting) : item.promptIt
-  const blank = item.type === 'gapDrag' ? blankFor(item) : GAP
-  // Bare options need a prompt that does not look like one of them.
-  const heavy = item.type === 'choice' && !setting.items.some(isTicked)
-  const words = paragraph(text.replaceAll(GAP, blank), { size, heavy }, width, written ? size * 0.6 : 0)
-  return text ? words : space(0)
+/** The prompt as it is printed, with the words that it asks about marked. */
+function sentence(item: Item, text: string, type: Type, width: number, leading = 0): Block {
+  return markedParagraph({ text, marks: lookMarks(text, item.look) }, type, width, leading)
 }
+
+function plainPrompt(item: Item, { size, width }: Setting, heavy = false): Block {
+  if (item.promptIt.length !== 1) return sentence(item, item.promptIt, { size, heavy }, width)
+  return framed(within(line(item.promptIt, { size: size * 1.25, heavy: true }), size * 1.4, 0, CENTRE), 6, 1)
+}
+
+/** A sentence with room between its lines for a child's pencil. */
+const toWriteOn = (item: Item, text: string, { size, width }: Setting): Block =>
+  sentence(item, text, { size }, width, size * 0.6)
+
+/** Each part of the sentence, with a line for its label under it. */
+function partsToLabel(item: Item, { size, width }: Setting): Block {
+  const parts = labelledParts(item)
+  const room = Math.min(LABEL, (width - (parts.length - 1) * 8) / parts.length)
+  const blank = line('_'.repeat(Math.floor(room / line('_', { size }).width)), { size })
+  return row(
+    parts.map((part) =>
+      column([paragraph(part, { size, heavy: true }, room, 0, CENTRE), blank], size * 0.4, CENTRE),
+    ),
+    8,
+    1,
+  )
+}
+
+/** A blank for each part of the word, never divided between two lines. */
+const slotsFor = (item: Item): string =>
+  answersOf(item)
+    .map(() => blankFor(item))
+    .join('\u00A0\u00A0')
 
 function choices(item: Item, { size, width, items }: Setting): Block {
   if (items.some(isTicked)) {
-    const texts = item.options.map((text) => paragraph(text, { size }, width - size * 2))
-    return column(
-      texts.map((text) => row([tickBox(size * 0.9), text], 8)),
-      2,
+    // Two to a line where every option of the exercise fits in half of it.
+    const half = width / 2
+    const short = items.every(({ options }) =>
+      options.every((text) => line(text, { size }).width <= half - size * 3),
     )
+    const texts = item.options.map((text) =>
+      row([tickBox(size * 0.9), paragraph(text, { size }, width - size * 2)], 8),
+    )
+    return short
+      ? wrapped(
+          texts.map((text) => within(text, half)),
+          width,
+          0,
+        )
+      : column(texts, 2)
   }
   const options = item.options.map((text) =>
     column([picture(item.pictures?.[text], PICTURE), optionText(text, item, size)], 0, CENTRE),
@@ -103,14 +141,21 @@ function choices(item: Item, { size, width, items }: Setting): Block {
 }
 
 function syllables(item: Item, { size, width }: Setting): Block {
-  const tiles = item.options.map((text) => framed(line(text, { size }), 6, 2))
-  const blanks = line(
-    answersOf(item)
-      .map(() => blankFor(item))
-      .join('  '),
-    { size },
+  const tiles = wrapped(
+    item.options.map((text) => framed(line(text, { size }), 6, 2)),
+    width,
+    8,
   )
-  return column([wrapped(tiles, width, 8), blanks], size * 0.7)
+  return item.promptIt.includes(GAP) ? tiles : column([tiles, line(slotsFor(item), { size })], size * 0.7)
+}
+
+function tilesInBox(item: Item, { size, width }: Setting): Block {
+  const texts = item.labels ? [...new Set(item.options)] : item.options
+  const tiles = texts.map((text) => {
+    const words = optionText(text, item, size)
+    return item.labels && isSign(text) ? row([signShape(text, size), words], 4) : words
+  })
+  return framed(wrapped(tiles, width - 20, size * 1.3), 10, 2)
 }
 
 /** The cards above and the two groups below, with a dot on each to draw the lines between. */
@@ -142,34 +187,42 @@ function matching(item: Item, { size, width }: Setting): Block {
   )
 }
 
-function answerArea(item: Item, setting: Setting): Block {
-  const { size, width } = setting
-  switch (item.type) {
-    case 'choice':
-      return choices(item, setting)
-    case 'trueFalse':
-      return row(
-        item.options.map((text) => row([tickBox(size), line(text.toUpperCase(), { size: size * 0.85 })], 5)),
+type Part = (item: Item, setting: Setting) => Block
+
+const ON_PAPER: Record<ItemType, { prompt: Part; answers: Part }> = {
+  choice: {
+    // Bare options need a prompt that does not look like one of them.
+    prompt: (item, setting) => plainPrompt(item, setting, !setting.items.some(isTicked)),
+    answers: choices,
+  },
+  trueFalse: {
+    prompt: plainPrompt,
+    answers: ({ options }, { size }) =>
+      row(
+        options.map((text) => row([tickBox(size), line(text.toUpperCase(), { size: size * 0.85 })], 5)),
         14,
-      )
-    case 'tapWord':
-      return space(0)
-    case 'gapDrag':
-      return framed(
-        wrapped(
-          item.options.map((text) => optionText(text, item, size)),
-          width - 20,
-          size * 1.3,
-        ),
-        10,
-        2,
-      )
-    case 'syllable':
-      return syllables(item, setting)
-    case 'sort':
-      // The frame keeps one item's groups apart from the next item's cards.
-      return framed(matching(item, setting), 0, 5)
-  }
+      ),
+  },
+  tapWord: {
+    prompt: (item, setting) => toWriteOn(item, sentenceToMark(item, setting), setting),
+    answers: () => space(0),
+  },
+  gapDrag: {
+    prompt: (item, setting) =>
+      item.labels
+        ? partsToLabel(item, setting)
+        : toWriteOn(item, item.promptIt.replaceAll(GAP, blankFor(item)), setting),
+    answers: tilesInBox,
+  },
+  syllable: {
+    prompt: (item, setting) => toWriteOn(item, item.promptIt.replace(GAP, slotsFor(item)), setting),
+    answers: syllables,
+  },
+  sort: {
+    prompt: plainPrompt,
+    // The frame keeps one item's groups apart from the next item's cards.
+    answers: (item, setting) => framed(matching(item, setting), 0, 5),
+  },
 }
 
 /** Each item of an exercise: the picture, the prompt, and the answers beside it if all fit there, or else below. */
@@ -178,11 +231,10 @@ export function questions(whole: Setting): Block[] {
   const pictures = items.map((item) => picture(item.picture, PICTURE))
   const indent = widest(pictures) && widest(pictures) + 12
   const setting = { ...whole, width: whole.width - indent }
-  const answers = items.map((item) => answerArea(item, setting))
+  const answers = items.map((item) => ON_PAPER[item.type].answers(item, setting))
   const roomBeside = setting.width - widest(answers) - APART
-  const statements = items[0]?.type === 'trueFalse'
   const prompts = items.map((item) =>
-    promptOf(item, statements ? { ...setting, width: roomBeside } : setting),
+    ON_PAPER[item.type].prompt(item, isStatement(item) ? { ...setting, width: roomBeside } : setting),
   )
   const beside = widest(prompts) <= roomBeside
   const promptWidth = widest(prompts) && Math.min(roomBeside, widest(prompts) + APART * 2) + APART

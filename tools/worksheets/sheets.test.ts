@@ -1,7 +1,10 @@
-import { answersOf, WORKSHEET_FOLDER, worksheetsOf } from '@lapis/curriculum'
+import { answersOf, lookMarks, WORKSHEET_FOLDER, worksheetsOf } from '@lapis/curriculum'
 import { loadCurriculum } from '@lapis/curriculum/src/load'
+import { lettersOf } from '@lapis/curriculum/src/lint/text'
+import { signs } from '@lapis/theme'
 import { existsSync, readdirSync, readFileSync } from 'node:fs'
 import path from 'node:path'
+import { FEWEST_ITEMS, printsAnswer } from './giveaways'
 import { A4, MARGIN, sheetOf } from './pages'
 import { fingerprintOf, pdfOf } from './pdf'
 
@@ -62,11 +65,48 @@ test('no text or picture lies over another', () => {
 test('each sheet has at least seven items on two pages, and their key on a third', () => {
   const numbers = (marks) => marks.flatMap(({ text }) => /^\d+\.$/.exec(text) ?? []).join()
   const faulty = ({ items, pages: [first, second, key, ...more] }) =>
-    items.length < 7 ||
+    items.length < FEWEST_ITEMS ||
     more.length > 0 ||
     numbers([...first, ...second]) !== numbers(key) ||
     !textOf(key).startsWith('Soluzioni')
   expect(idsWhere(faulty)).toEqual([])
+})
+
+const schemaOf = ({ topicId, difficulty }) =>
+  curriculum.lessons.find((lesson) => lesson.topicId === topicId && lesson.level === difficulty).schema
+const printsOnTop = ({ pages }, text) => lettersOf(textOf(pages[0])).includes(lettersOf(text))
+
+test("each sheet is headed by its level's schema, with a shape for each sign", () => {
+  const lacks = (sheet) => (row) =>
+    !printsOnTop(sheet, row.termIt + row.testIt) ||
+    (row.sign && !sheet.pages[0].some(({ svg }) => svg?.includes(signs[row.sign].path)))
+  expect(idsWhere((sheet) => schemaOf(sheet).some(lacks(sheet)))).toEqual([])
+})
+
+test("no example on a sheet gives one of that sheet's answers", () => {
+  const givesAway = (sheet) => {
+    const rows = schemaOf(sheet).map((row) =>
+      printsOnTop(sheet, row.testIt + row.example.text) ? row : { ...row, example: undefined },
+    )
+    const pool = curriculum.items.filter(
+      ({ topicId, level }) => topicId === sheet.topicId && level === sheet.difficulty,
+    )
+    return sheet.items.some((item) => printsAnswer(rows, item, pool))
+  }
+  expect(idsWhere(givesAway)).toEqual([])
+})
+
+test('the words that a prompt asks about are marked', () => {
+  const unmarked = ({ items, pages }) => {
+    const marks = pages.slice(0, 2).flat()
+    const marked = lettersOf(textOf(marks.filter((_, index) => marks[index - 1]?.kind === 'highlight')))
+    return items.some(({ promptIt, look }) =>
+      lookMarks(promptIt, look).some(
+        ({ start, end }) => !marked.includes(lettersOf(promptIt.slice(start, end))),
+      ),
+    )
+  }
+  expect(idsWhere(unmarked)).toEqual([])
 })
 
 test("the pupil's pages name neither the level nor a screen", () => {

@@ -32,6 +32,16 @@ test.each([
     'Metti in ordine le sillabe.',
     'Metti in ordine le sillabe. Scrivi una sillaba in ogni spazio. Qualcuna può avanzare.',
   ],
+  [
+    item('syllable', ['apri']),
+    'Costruisci la parola.',
+    'Costruisci la parola. Scrivi un pezzo in ogni spazio.',
+  ],
+  [
+    item('gapDrag'),
+    'Metti su ogni pezzo la sua etichetta.',
+    'Scrivi sotto ogni pezzo la sua etichetta. Scegli nel riquadro.',
+  ],
   [item('sort'), 'Metti ogni parola nella sua famiglia.', 'Collega ogni parola alla sua famiglia.'],
   [item('sort'), 'Metti ogni nome con il suo articolo.', 'Collega ogni nome al suo articolo.'],
   [item('sort'), 'Dividi le frasi.', 'Dividi le frasi. Collega ogni riquadro al suo gruppo.'],
