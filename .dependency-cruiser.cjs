@@ -4,6 +4,23 @@ const TESTS = '\\.test\\.tsx?$|/testing/'
 /** A layer imports from itself and from those after it. */
 const LAYERS = ['features', 'components|stores', 'content|i18n', 'services', 'generated']
 
+/** So does a feature. One that is not listed here can't be imported by another. */
+const FEATURES = [
+  'shell',
+  'games',
+  'settings',
+  'learn',
+  'worksheets',
+  'session',
+  'result',
+  'profiles',
+  'rewards',
+  'launch',
+  'gate',
+  'teaching',
+  'guide',
+]
+
 const forbid = (name, from, to) => ({ name, severity: 'error', from: { pathNot: TESTS, ...from }, to })
 
 module.exports = {
@@ -16,7 +33,18 @@ module.exports = {
       ),
     ),
     forbid('stores-draw-nothing', { path: `${APP}stores/` }, { path: `${APP}components/` }),
-    forbid('routes-hand-over-to-features', { path: '^mobile/app/' }, { pathNot: `${APP}features/` }),
+    forbid(
+      'routes-hand-over-to-features',
+      { path: '^mobile/app/' },
+      { pathNot: `${APP}(features/|components/GoHome)` },
+    ),
+    ...FEATURES.map((feature, index) =>
+      forbid(
+        'no-two-features-import-each-other',
+        { path: `${APP}features/${feature}/` },
+        { path: `${APP}features/`, pathNot: `${APP}features/(${FEATURES.slice(index).join('|')})/` },
+      ),
+    ),
     forbid('nothing-imports-a-route', {}, { path: '^mobile/app/' }),
     forbid('packages-stand-alone', { path: '^packages/' }, { path: '^mobile/' }),
     forbid(

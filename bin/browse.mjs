@@ -1,5 +1,5 @@
 // Runs the benchmark or a slow browser test on an up-to-date build.
-import { findChromium } from './chromium.mjs'
+import { findChromium } from './browsers.mjs'
 import { buildDistIfStale } from './dist.mjs'
 import { install, run } from './project.mjs'
 

@@ -1,8 +1,10 @@
 // Serves a built web app on this computer only. Usage: node bin/serve.mjs <folder>
 import { createServer } from 'node:http'
-import sirv from 'sirv'
+import serveStatic from 'serve-static'
 import { chosenPort, listen, LOOPBACK } from './port.mjs'
 import { fail } from './project.mjs'
+
+const FILE_ADDRESS = /^[^?]*\.\w+(\?|$)/
 
 /**
  * Routes get index.html and missing files a 404.
@@ -11,8 +13,14 @@ import { fail } from './project.mjs'
  * @returns {Promise<import('node:http').Server>}
  */
 export async function serve(folder, port) {
-  // `dev` looks at the disk on each request, so a rebuilt folder is served without a restart.
-  const server = createServer(sirv(folder, { dev: true, etag: true, single: true, ignores: ['\\.\\w+$'] }))
+  const files = serveStatic(folder, { fallthrough: false })
+  const server = createServer((request, response) => {
+    if (!FILE_ADDRESS.test(request.url ?? '')) request.url = '/index.html'
+    files(request, response, (error) => {
+      // A refused range has the file's headers already set, but none of its bytes.
+      response.writeHead(error?.statusCode ?? 404, { 'Content-Length': 0 }).end()
+    })
+  })
   await listen(server, port)
   return server
 }

@@ -42,6 +42,27 @@ test.each(['/voice/none.mp3', '/_expo/[id]-0.js'])('the missing file %s is a 404
   expect((await fetch(new URL(file, address))).status).toBe(404)
 })
 
+test.each([
+  ['bytes=2-4', 206, 'she', 'bytes 2-4/7'],
+  ['bytes=0-0', 206, 'a', 'bytes 0-0/7'],
+  ['bytes=-3', 206, 'eet', 'bytes 4-6/7'],
+  ['bytes=4-', 206, 'eet', 'bytes 4-6/7'],
+  ['bytes=5-1', 416, '', 'bytes */7'],
+  ['bytes=500-', 416, '', 'bytes */7'],
+])('Range: %s is answered %i', async (range, status, body, contentRange) => {
+  const response = await fetch(new URL('/worksheets/a.pdf', address), { headers: { range } })
+  expect([response.status, await response.text(), response.headers.get('content-range')]).toEqual([
+    status,
+    body,
+    contentRange,
+  ])
+})
+
+test('an address that is not valid is refused, and the server goes on', async () => {
+  expect((await fetch(new URL('/%E0%A4.mp3', address))).status).toBe(400)
+  expect((await fetch(address)).status).toBe(200)
+})
+
 test('a port in use is named', () => {
   expect(start(address.port)).toMatchObject({
     status: 1,

@@ -1,4 +1,4 @@
-import { findChromium } from './chromium.mjs'
+import { findChromium, requireOtherBrowsers } from './browsers.mjs'
 import { buildDist } from './dist.mjs'
 import { install, run } from './project.mjs'
 
@@ -10,6 +10,7 @@ function step(command) {
 
 install()
 process.env.CHROMIUM = findChromium()
+requireOtherBrowsers()
 step('npm run --silent generate')
 step('npm run lint')
 step('npm run --silent voice:missing')

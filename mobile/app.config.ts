@@ -1,6 +1,12 @@
-// Adds to app.json what keeps a child's data on the phone.
+// Adds to app.json what keeps a child's data on the phone, and the voice out of the loudspeaker when headphones come out.
 import type { ConfigContext, ExpoConfig } from 'expo/config'
-import { AndroidConfig, withAndroidManifest, withDangerousMod, XML } from 'expo/config-plugins'
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withMainActivity,
+  XML,
+} from 'expo/config-plugins'
 
 /** What Expo's template and the libraries ask for. The app needs none of it. */
 const UNWANTED_PERMISSIONS = [
@@ -38,11 +44,45 @@ function withoutDeviceTransfer(config: ExpoConfig): ExpoConfig {
   })
 }
 
+const HEADPHONE_RECEIVER = `
+  private val headphonesUnplugged = object : android.content.BroadcastReceiver() {
+    @Suppress("DEPRECATION")
+    override fun onReceive(context: android.content.Context, intent: android.content.Intent) {
+      val audio = context.getSystemService(android.content.Context.AUDIO_SERVICE) as android.media.AudioManager
+      audio.requestAudioFocus(null, android.media.AudioManager.STREAM_MUSIC, android.media.AudioManager.AUDIOFOCUS_GAIN)
+      audio.abandonAudioFocus(null)
+    }
+  }
+
+  override fun onStart() {
+    super.onStart()
+    registerReceiver(headphonesUnplugged, android.content.IntentFilter(android.media.AudioManager.ACTION_AUDIO_BECOMING_NOISY))
+  }
+
+  override fun onStop() {
+    unregisterReceiver(headphonesUnplugged)
+    super.onStop()
+  }
+`
+
+/**
+ * On Android expo-audio doesn't notice unplugged headphones, but it pauses when it loses the audio focus. So the
+ * activity takes the focus away for good: after a transient loss the player would start again.
+ */
+function withHeadphonePause(config: ExpoConfig): ExpoConfig {
+  return withMainActivity(config, (mod) => {
+    const { contents } = mod.modResults
+    if (!contents.includes(HEADPHONE_RECEIVER))
+      mod.modResults.contents = contents.replace(/\}\s*$/, `${HEADPHONE_RECEIVER}}\n`)
+    return mod
+  })
+}
+
 export default function configure({ config }: ConfigContext): ExpoConfig {
   // A development build loads its JavaScript from the developer's computer.
   const development = process.env.APP_VARIANT === 'development'
   return withoutDeviceTransfer({
-    ...(config as ExpoConfig),
+    ...withHeadphonePause(config as ExpoConfig),
     updates: { enabled: false },
     android: {
       ...config.android,

@@ -1,1 +1,1 @@
-export { GoHome as default } from '@/features/shell/GoHome'
+export { GoHome as default } from '@/components/GoHome'

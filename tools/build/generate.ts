@@ -1,5 +1,13 @@
 // Turns the content into the modules that the app imports, split so that each loads only when needed.
-import { GRADES, picturesOf, VOICE_FOLDER, WORKSHEET_FOLDER, type Item } from '@lapis/curriculum'
+import {
+  clipName,
+  GRADES,
+  picturesOf,
+  VOICE_FOLDER,
+  WORKSHEET_FOLDER,
+  type Item,
+  type Topic,
+} from '@lapis/curriculum'
 import { loadCurriculum } from '@lapis/curriculum/src/load'
 import { suitsGame } from '@lapis/rules'
 import { globSync } from 'tinyglobby'
@@ -8,6 +16,8 @@ import path from 'node:path'
 import { pictureSvgs } from '../content/pictures'
 import { allStrings } from '../content/strings'
 import { letterWidths } from './letters'
+import { textsByTopic } from '../voice/texts'
+import { wordStarts } from '../voice/timings'
 import { copyPdfViewer } from '../worksheets/viewer'
 import { writePageStyles } from './page'
 
@@ -18,6 +28,7 @@ const GRADE_PICTURES = ['seedling', 'tulip', 'sunflower', 'deciduous-tree', 'sno
 
 const curriculum = loadCurriculum()
 const strings = allStrings(curriculum)
+const spoken = textsByTopic()
 
 function write(file: string, content: string | object): void {
   mkdirSync(path.dirname(path.join(OUT, file)), { recursive: true })
@@ -36,7 +47,7 @@ function writeChunks(folder: string, values: Record<string, object>): void {
   )
 }
 
-function pack(items: Item[], morePictures: string[]): object {
+function chunkOf(items: Item[], morePictures: string[]): object {
   const keys = items.flatMap((item) => [
     item.instructionKey,
     item.hintKey,
@@ -71,11 +82,25 @@ function writeAssetLists(name: string, pattern: string, listOf: (file: string) =
 
 const itemsOf = (topicId: string): Item[] => curriculum.items.filter((item) => item.topicId === topicId)
 
+function topicChunk(topic: Topic): object {
+  const items = itemsOf(topic.id)
+  const lessons = curriculum.lessons.filter(({ topicId }) => topicId === topic.id)
+  const lessonPictures = lessons.flatMap(({ schema, steps, practice }) => [
+    ...[...schema, ...steps].flatMap(({ picture }) => picture ?? []),
+    ...picturesOf(practice.item),
+  ])
+  const instructions = items.map(({ instructionKey }) => curriculum.strings[instructionKey]!)
+  const texts = [...spoken.topics[topic.id]!, ...instructions]
+  const timings = Object.fromEntries(texts.map((text) => [clipName(text), wordStarts(text)]))
+  return { topic, lessons, timings, ...chunkOf(items, [topic.picture, ...lessonPictures]) }
+}
+
 rmSync(OUT, { recursive: true, force: true })
 write('catalog.json', {
-  topics: curriculum.topics.map(({ id, grade, titleKey, picture, levels }) => ({
+  topics: curriculum.topics.map(({ id, grade, restsOn, titleKey, picture, levels }) => ({
     id,
     grade,
+    restsOn,
     titleKey,
     picture,
     rounds: Object.fromEntries(
@@ -91,19 +116,14 @@ write('catalog.json', {
   pictures: pictureSvgs(GRADE_PICTURES),
   italian: Object.fromEntries(Object.entries(strings.it ?? {}).filter(([key]) => key.startsWith('lapis.'))),
 })
-write('demos.json', { ...pack(curriculum.demos, [DEMO_POINTER]), pointer: DEMO_POINTER })
-writeChunks(
-  'topics',
-  Object.fromEntries(
-    curriculum.topics.map((topic) => [topic.id, { topic, ...pack(itemsOf(topic.id), [topic.picture]) }]),
-  ),
-)
+write('demos.json', { ...chunkOf(curriculum.demos, [DEMO_POINTER]), pointer: DEMO_POINTER })
+writeChunks('topics', Object.fromEntries(curriculum.topics.map((topic) => [topic.id, topicChunk(topic)])))
 writeChunks(
   'grades',
   Object.fromEntries(
     GRADES.map((grade) => [
       `grade-${grade}`,
-      pack(
+      chunkOf(
         [],
         curriculum.topics.filter((topic) => topic.grade === grade).map(({ picture }) => picture),
       ),

@@ -1,71 +1,63 @@
+import { clipName, worksheetsOf } from '@lapis/curriculum'
+import { loadCurriculum } from '@lapis/curriculum/src/load'
 import { buildSync } from 'esbuild'
 import { createHash } from 'node:crypto'
-import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { existsSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { globSync } from 'tinyglobby'
 import type { PrecacheEntry } from 'workbox-precaching'
-import { MEDIA_LIST, type MediaFile } from '../../mobile/src/services/offlineMedia'
-import { pack, packOf } from './packs'
+import { textsByTopic } from '../voice/texts'
+import { MEDIA_LIST, revisionOf, type MediaGroup } from './worker/media'
 
 const WORKER = 'sw.js'
-const CLIPS = 'voice/*.mp3'
-const PACKS = 'packs/*.bin'
-const SHEETS = 'worksheets/*.pdf'
+const MEDIA = ['voice/*.mp3', 'worksheets/**']
 
-const list = (site: string, pattern: string, ignore: string[] = []): string[] =>
-  globSync(pattern, { cwd: site, ignore }).sort()
+const clipPath = (text: string): string => `/voice/${clipName(text)}.mp3`
 
-function describe(site: string, file: string): { revision: string; integrity: string; bytes: number } {
-  const content = readFileSync(path.join(site, file))
-  const hash = createHash('sha256').update(content).digest()
-  return {
-    revision: hash.toString('hex', 0, 8),
-    integrity: `sha256-${hash.toString('base64')}`,
-    bytes: content.length,
+/** A clip that was never synthesised is left out here, and reported by `npm run voice:missing`. */
+async function mediaGroup(site: string, paths: string[], topic?: MediaGroup['topic']): Promise<MediaGroup> {
+  const files: MediaGroup['files'] = {}
+  let bytes = 0
+  for (const file of new Set(paths.filter((wanted) => existsSync(path.join(site, wanted))))) {
+    const content = readFileSync(path.join(site, file))
+    files[file] = await revisionOf(content)
+    bytes += content.length
   }
+  return { topic, revision: await revisionOf(Buffer.from(JSON.stringify(files))), bytes, files }
 }
 
-async function writePacks(site: string): Promise<void> {
-  rmSync(path.join(site, path.dirname(PACKS)), { recursive: true, force: true })
-  mkdirSync(path.join(site, path.dirname(PACKS)))
-  const packs: Record<string, Parameters<typeof pack>[0]> = {}
-  for (const file of list(site, CLIPS)) {
-    const clip = path.basename(file)
-    ;(packs[packOf(clip)] ??= {})[clip] = readFileSync(path.join(site, file))
-  }
-  for (const [file, clips] of Object.entries(packs))
-    writeFileSync(path.join(site, file), Buffer.from(await pack(clips).arrayBuffer()))
-}
-
-function mediaFile(site: string, file: string): MediaFile {
-  const { revision, integrity, bytes } = describe(site, file)
-  return { url: `/${file}?v=${revision}`, integrity, bytes }
+function mediaGroups(site: string): Promise<MediaGroup[]> {
+  const { shared, topics: texts } = textsByTopic()
+  const ofTopics = loadCurriculum().topics.map((topic) => {
+    const clips = texts[topic.id]!.filter((text) => !shared.includes(text)).map(clipPath)
+    const sheets = worksheetsOf(topic).map(({ id }) => `/worksheets/${id}.pdf`)
+    return mediaGroup(site, [...clips, ...sheets], { id: topic.id, grade: topic.grade })
+  })
+  return Promise.all([mediaGroup(site, shared.map(clipPath)), ...ofTopics])
 }
 
 function appFile(site: string, file: string): PrecacheEntry {
-  const { revision, integrity } = describe(site, file)
+  const hash = createHash('sha256')
+    .update(readFileSync(path.join(site, file)))
+    .digest()
   // A missing script must not be saved as the server's index.html. Some hosts rewrite pages and pictures.
-  return { url: `/${file}`, revision, ...(!/\.(html|png|ico)$/.test(file) && { integrity }) }
+  const integrity = /\.(html|png|ico)$/.test(file) ? undefined : `sha256-${hash.toString('base64')}`
+  return { url: `/${file}`, revision: hash.toString('hex', 0, 8), integrity }
 }
 
-/** Adds to a finished site what a browser needs to keep it: the packs, the list of media and the worker. */
+/** Adds to a finished site what a browser needs to keep it: the list of media and the worker. */
 export async function writeOfflineFiles(site: string): Promise<void> {
-  await writePacks(site)
-  const media = [...list(site, SHEETS), ...list(site, PACKS)].map((file) => mediaFile(site, file))
-  writeFileSync(path.join(site, MEDIA_LIST), JSON.stringify(media))
-  const app = list(site, '**', [WORKER, PACKS, 'voice/**', 'worksheets/**']).map((file) =>
-    appFile(site, file),
-  )
+  writeFileSync(path.join(site, MEDIA_LIST), JSON.stringify(await mediaGroups(site)))
+  const files = globSync('**', { cwd: site, ignore: [WORKER, ...MEDIA] }).sort()
   buildSync({
-    entryPoints: [path.join(__dirname, 'worker.ts')],
+    entryPoints: [path.join(__dirname, 'worker/main.ts')],
     outfile: path.join(site, WORKER),
     bundle: true,
     minify: true,
     target: 'es2020',
     define: {
       'process.env.NODE_ENV': '"production"',
-      APP_FILES: JSON.stringify(app),
-      MEDIA_URLS: JSON.stringify(Object.fromEntries(media.map(({ url }) => [url.split('?')[0], url]))),
+      APP_FILES: JSON.stringify(files.map((file) => appFile(site, file))),
     },
   })
 }

@@ -1,6 +1,6 @@
 import { colors } from '@lapis/theme'
 import { AndroidConfig, XML } from 'expo/config-plugins'
-import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs'
+import { cpSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import path from 'node:path'
 import { globSync } from 'tinyglobby'
 import { expo, ROOT } from './expo'
@@ -16,14 +16,15 @@ const permissions = (manifest, removed) =>
 describe('a release', () => {
   let project, config, manifest
   const main = (file) => path.join(project, 'android/app/src/main', file)
+  const ios = (file) => readFileSync(path.join(project, 'ios/Lapis', file), 'utf8')
 
-  // The Android project is generated for real, in a copy, since Expo's template asks for permissions too.
+  // The native projects are generated for real, in a copy, since Expo's template asks for permissions too.
   beforeAll(async () => {
     mkdirSync(path.join(ROOT, '.cache'), { recursive: true })
-    project = mkdtempSync(path.join(ROOT, '.cache/android-'))
+    project = mkdtempSync(path.join(ROOT, '.cache/native-'))
     for (const file of ['package.json', 'app.json', 'app.config.ts', 'assets/icons'])
       cpSync(path.join(ROOT, 'mobile', file), path.join(project, file), { recursive: true })
-    expo(['prebuild', '--platform', 'android', '--no-install'], { APP_VARIANT: '', CI: '1' }, project)
+    expo(['prebuild', '--no-install'], { APP_VARIANT: '', CI: '1' }, project)
     manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(main('AndroidManifest.xml'))
     config = resolved('')
   })
@@ -81,6 +82,48 @@ describe('a release', () => {
       NSAllowsLocalNetworking: false,
     })
     expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(true)
+  })
+
+  // Built with the iOS 27 SDK, an app without scenes is ended at launch; with the manifest alone it stays black.
+  test('starts on iOS through a scene delegate that Expo ships', () => {
+    const [scene] =
+      config.ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations
+        .UIWindowSceneSessionRoleApplication
+    const shipped = globSync('node_modules/expo/ios/**/*.swift', { cwd: ROOT, absolute: true })
+    expect(shipped.map((file) => readFileSync(file, 'utf8')).join()).toContain(
+      `@objc(${scene.UISceneDelegateClassName})`,
+    )
+    expect(ios('Info.plist')).toContain(scene.UISceneDelegateClassName)
+    expect(ios('AppDelegate.swift')).toContain('ExpoReactNativeFactoryProvider')
+    expect(ios('AppDelegate.swift')).not.toContain('UIWindow(frame:')
+  })
+
+  test('names every interface language to iOS, whose print and share sheets use no other', () => {
+    const translated = readdirSync(path.join(ROOT, 'mobile/src/i18n/locales')).map(
+      (file) => path.parse(file).name,
+    )
+    const declared = config.ios.infoPlist.CFBundleLocalizations.map((tag) => new Intl.Locale(tag).language)
+    expect(declared.sort()).toEqual(translated.sort())
+  })
+
+  test('is not mirrored by a device set to Arabic, as each child’s language gives the direction', () => {
+    expect(config.ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false)
+    expect(readFileSync(main('res/values/strings.xml'), 'utf8')).toMatch(/_supportsRTL"[^>]*>false</)
+    // Without this Android would ignore the `direction` style as well.
+    expect(AndroidConfig.Manifest.getMainApplicationOrThrow(manifest).$['android:supportsRtl']).toBe('true')
+  })
+
+  test('listens for unplugged headphones on Android, which expo-audio does not', () => {
+    const activity = readFileSync(main('java/org/italiangrammarpractice/lapis/MainActivity.kt'), 'utf8')
+    expect(activity).toMatch(
+      /^class MainActivity.*^ {2}override fun onStart.*ACTION_AUDIO_BECOMING_NOISY.*^}\n$/ms,
+    )
+    expect(activity.match(/^}|fun onStart|fun onStop/gm)).toEqual(['fun onStart', 'fun onStop', '}'])
+    const player = path.join(
+      ROOT,
+      'node_modules/expo-audio/android/src/main/java/expo/modules/audio/AudioModule.kt',
+    )
+    expect(readFileSync(player, 'utf8')).toMatch(/AUDIOFOCUS_LOSS -> \{[^}]*\.pause\(\)/)
   })
 
   test('starts on the theme’s ground, which app.json has to repeat', () => {

@@ -4,6 +4,7 @@ import { copyFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import app from '../../mobile/app.json'
 import stills from '../../mobile/assets/guide/stills.json'
+import english from '../../mobile/src/i18n/locales/en.json'
 import italian from '../../mobile/src/i18n/locales/it.json'
 import { ROOT } from './expo'
 
@@ -24,14 +25,21 @@ const ICONS = [
   { src: '/icon-maskable-512.png', sizes: '512x512', type: 'image/png', purpose: 'maskable' },
 ] as const
 
+/** If the app has not taken the picture away by then, a script is missing or has failed. */
+const PATIENCE_S = 10
+
 const HEAD = `<meta http-equiv="Content-Security-Policy" content="${POLICY}" />
 <meta name="theme-color" content="${colors.white}" />
 <link rel="manifest" href="/manifest.json" />
 <link rel="apple-touch-icon" href="${ICONS[2].src}" />
-<style>#splash{position:fixed;inset:0;display:grid;place-items:center;background:${colors.ground}}
-#splash svg{width:${sizes.guide.large}px}</style>`
+<style>#splash{position:fixed;inset:0;display:grid;place-items:center;place-content:center;gap:16px;background:${colors.ground}}
+#splash svg{width:${sizes.guide.large}px}
+#splash a{visibility:hidden;animation:late 0s ${PATIENCE_S}s forwards;padding:16px;font:bold 20px sans-serif;color:${colors.ink}}
+@keyframes late{to{visibility:visible}}</style>`
 
-const SPLASH = `<div id="splash" data-testid="splash" aria-hidden="true">${stills.greeting}</div>`
+/** The link needs no script. With no language loaded, it is in Italian and English. */
+const SPLASH = `<div id="splash" data-testid="splash"><div aria-hidden="true">${stills.greeting}</div>
+<a href="/" data-testid="splash-retry">${italian['worksheets.retry']} · <span lang="en">${english['worksheets.retry']}</span></a></div>`
 
 export function writeManifest(site: string): void {
   for (const { src } of ICONS) copyFileSync(path.join(ROOT, 'mobile/assets/icons', src), path.join(site, src))

@@ -1,10 +1,10 @@
-import { inLanguage } from '@/services/access'
+import { inLanguage } from '@/services/accessibility'
 import { fontFamily } from '@/services/fonts'
-import { colors, fonts, LINE_HEIGHT, textSizes, type ColorName, type TextSize } from '@lapis/theme'
+import { colors, fonts, type ColorName, type TextSize } from '@lapis/theme'
 import { memo, type ReactNode } from 'react'
-import type { TextProps, TextStyle } from 'react-native'
-import { useAppearance, type Appearance } from './appearance'
-import { Text } from './primitives'
+import { fontSizeOf, lineHeightOf, useAppearance, type Appearance } from './appearance'
+import type { TextProps, TextStyle } from './primitiveProps'
+import { keepAffixesWhole, Text } from './primitives'
 
 export interface AppTextProps extends Omit<TextProps, 'style'> {
   size?: TextSize
@@ -15,12 +15,11 @@ export interface AppTextProps extends Omit<TextProps, 'style'> {
   language?: string
 }
 
-export function typeStyle({ font, textScale }: Appearance, size: TextSize, heavy = false): TextStyle {
-  const fontSize = textSizes[size] * textScale
+export function typeStyle(look: Appearance, size: TextSize, heavy = false): TextStyle {
   return {
-    fontFamily: fontFamily(fonts[font][heavy ? 'heavy' : 'regular']),
-    fontSize,
-    lineHeight: fontSize * LINE_HEIGHT,
+    fontFamily: fontFamily(fonts[look.font][heavy ? 'heavy' : 'regular']),
+    fontSize: fontSizeOf(look, size),
+    lineHeight: lineHeightOf(look, size),
   }
 }
 
@@ -54,7 +53,9 @@ export const AppText = memo(function AppText({
         textAlign: centered ? 'center' : undefined,
       }}
     >
-      {direction === 'rtl' && typeof children === 'string' ? isolateQuotes(children) : children}
+      {typeof children === 'string'
+        ? keepAffixesWhole(direction === 'rtl' ? isolateQuotes(children) : children)
+        : children}
     </Text>
   )
 })

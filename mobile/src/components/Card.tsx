@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
-import type { ViewProps } from 'react-native'
 import { Heading } from './AppText'
+import type { ViewProps } from './primitiveProps'
 import { View } from './primitives'
 
 export function Card({ title, children, ...props }: ViewProps & { title?: string }): ReactNode {

@@ -1,55 +1,50 @@
-import { inLanguage } from '@/services/access'
+import { useTranslation } from '@/i18n'
 import { sizes } from '@lapis/theme'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Modal, ScrollView } from 'react-native'
-import { SafeAreaView } from 'react-native-safe-area-context'
 import { AppearanceContext, useAppearance } from './appearance'
-import { AppText } from './AppText'
+import { AppText, Heading } from './AppText'
 import { Button } from './Button'
-import { Card } from './Card'
-import { View } from './primitives'
-import { useSettling } from './useSettling'
+import { Overlay } from './Overlay'
+import { KeyboardAvoidingView, View } from './primitives'
+import { Scroll } from './Scroll'
 
 interface Props {
   title: string
   onClose: () => void
+  /** Stays in view below what scrolls. */
+  footer?: ReactNode
   children: ReactNode
 }
 
 const CARD_INSET = 36
 
-export function Dialog({ title, onClose, children }: Props): ReactNode {
+export function Dialog({ title, onClose, footer, children }: Props): ReactNode {
   const { t } = useTranslation()
   const look = useAppearance()
   const width = Math.min(look.width, sizes.dialog * look.zoom)
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View
-        className="flex-1 bg-scrim"
-        style={{ direction: look.direction }}
-        {...inLanguage(look.language, look.direction)}
-      >
-        <SafeAreaView style={{ flex: 1 }}>
-          <ScrollView contentContainerStyle={{ flexGrow: 1, alignItems: 'center', justifyContent: 'center' }}>
-            <View className="py-4" style={{ width }}>
-              <AppearanceContext value={{ ...look, width: width - CARD_INSET }}>
-                <Card testID="dialog" title={title}>
+    <Overlay label={title} className="bg-scrim" onClose={onClose}>
+      <KeyboardAvoidingView>
+        <View className="flex-1 items-center justify-center py-4">
+          <View
+            testID="dialog"
+            className="shrink rounded-lg border-2 border-line bg-white py-3"
+            style={{ width }}
+          >
+            <AppearanceContext value={{ ...look, width: width - CARD_INSET }}>
+              <Scroll fitsContent>
+                <View className="gap-3 px-4 py-1">
+                  <Heading>{title}</Heading>
                   {children}
                   <Button testID="dialog-cancel" label={t('common.cancel')} onPress={onClose} />
-                </Card>
-              </AppearanceContext>
-            </View>
-          </ScrollView>
-        </SafeAreaView>
-      </View>
-    </Modal>
+                </View>
+              </Scroll>
+              {footer && <View className="px-4 pb-1 pt-2">{footer}</View>}
+            </AppearanceContext>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Overlay>
   )
 }
 
@@ -59,20 +54,12 @@ interface EraseProps {
   onConfirm: () => void
 }
 
-/** A dialog's last word before something is erased. The double tap that opened it can't also answer it. */
+/** A dialog's last word before something is erased. */
 export function Erase({ warning, action, onConfirm }: EraseProps): ReactNode {
-  const settling = useSettling(warning)
   return (
     <>
       <AppText>{warning}</AppText>
-      <Button
-        testID="dialog-confirm"
-        tone="tried"
-        icon="delete"
-        label={action}
-        disabled={settling}
-        onPress={onConfirm}
-      />
+      <Button testID="dialog-confirm" tone="tried" icon="delete" label={action} onPress={onConfirm} />
     </>
   )
 }

@@ -1,5 +1,5 @@
 import { TOPICS } from '@/content/catalog'
-import { loadItems, pictureSvg } from '@/content/packs'
+import { loadItems, pictureSvg } from '@/content/chunks'
 import { parsePicture, picturesOf } from '@lapis/curriculum'
 import { render, screen } from '@testing-library/react-native'
 import stills from '../../assets/guide/stills.json'

@@ -1,4 +1,4 @@
-import { announce } from '@/services/access'
+import { announce } from '@/services/accessibility'
 import { borders, colors, radii, sizes, spacing } from '@lapis/theme'
 import { useEffect, type ReactNode } from 'react'
 import { TextInput, type TextInputProps } from 'react-native'
@@ -39,6 +39,7 @@ export function Field({
       <AppText heavy>{label}</AppText>
       <TextInput
         aria-label={label}
+        allowFontScaling={false}
         autoComplete="off"
         autoCorrect={false}
         spellCheck={false}

@@ -1,6 +1,6 @@
+import { useTranslation } from '@/i18n'
 import { GRADES, type Grade } from '@lapis/curriculum'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Choices } from './Choices'
 
 interface Props {

@@ -2,7 +2,7 @@ import { colors, sizes, type ColorName } from '@lapis/theme'
 import { memo, type ReactNode } from 'react'
 import { useAppearance } from './appearance'
 import { ICONS, type IconName } from './icons'
-import { Path, Svg } from './primitives'
+import { Shape } from './primitives'
 
 interface Props {
   name: IconName
@@ -10,16 +10,11 @@ interface Props {
   color?: ColorName
 }
 
-const FIXED = { flexShrink: 0, pointerEvents: 'none' } as const
 const MIRRORED: Partial<Record<IconName, IconName>> = { back: 'forward', forward: 'back' }
 
 export const Icon = memo(function Icon({ name, size = 'normal', color = 'ink' }: Props): ReactNode {
   const { direction, zoom } = useAppearance()
   const [width, height, , , path] = ICONS[(direction === 'rtl' && MIRRORED[name]) || name].icon
   const side = sizes.icon[size] * zoom
-  return (
-    <Svg aria-hidden viewBox={`0 0 ${width} ${height}`} width={side} height={side} style={FIXED}>
-      <Path fill={colors[color]} d={String(path)} />
-    </Svg>
-  )
+  return <Shape box={[width, height]} path={String(path)} side={side} color={colors[color]} />
 })

@@ -1,6 +1,6 @@
+import { useTranslation } from '@/i18n'
 import { type sizes } from '@lapis/theme'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Icon } from './Icon'
 import { View } from './primitives'
 
@@ -32,10 +32,22 @@ export function Stars({ count, size = 'normal', testID }: StarsProps): ReactNode
   )
 }
 
+interface BarProps {
+  share: number
+  /** A larger share that is drawn behind it, in a lighter tone. */
+  lighter?: number
+}
+
 /** The same figure always stands beside it in words, so it is hidden from screen readers. */
-export function ProgressBar({ share }: { share: number }): ReactNode {
+export function ProgressBar({ share, lighter = 0 }: BarProps): ReactNode {
   return (
     <View aria-hidden className="h-3 flex-row self-stretch overflow-hidden rounded-pill bg-line">
+      {lighter > share && (
+        <View
+          className="absolute h-3 rounded-pill bg-green"
+          style={{ width: `${lighter * 100}%`, opacity: 0.35 }}
+        />
+      )}
       <View className="rounded-pill bg-green" style={{ width: `${share * 100}%` }} />
     </View>
   )

@@ -1,4 +1,4 @@
-import { pictureSvg } from '@/content/packs'
+import { pictureSvg } from '@/content/chunks'
 import { parsePicture } from '@lapis/curriculum'
 import { memo, type ReactNode } from 'react'
 import { Drawing } from './Drawing'
@@ -11,18 +11,21 @@ export function pictureBox(picture: string, size: number): { each: number; width
   return { each, width: each * (count <= 3 ? count : Math.ceil(count / 2)) }
 }
 
-export const Picture = memo(function Picture({
-  picture,
-  size,
-}: {
+interface Props {
   picture: string
+  /** Its height. */
   size: number
-}): ReactNode {
+  /** Several of a thing are drawn smaller where they would be wider than this. */
+  widest?: number
+}
+
+export const Picture = memo(function Picture({ picture, size, widest = Infinity }: Props): ReactNode {
   const { name, count } = parsePicture(picture)
-  const { each, width } = pictureBox(picture, size)
+  const { each, width } = pictureBox(picture, Math.min(size, widest / pictureBox(picture, 1).width))
   const svg = pictureSvg(name)
   return (
     <View
+      pointerEvents="none"
       className="flex-row flex-wrap content-center justify-center"
       style={{ width: Math.ceil(width) + 1, height: size }}
     >

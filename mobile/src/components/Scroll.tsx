@@ -1,27 +1,60 @@
 import { useSettings } from '@/stores/settings'
-import { t } from 'i18next'
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react'
+import { sizes, spacing } from '@lapis/theme'
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+  type RefObject,
+} from 'react'
 import { useAppearance } from './appearance'
-import { IconButton } from './Button'
+import { guardEveryControl } from './doubleTapGuard'
+import { Icon } from './Icon'
+import type { Measurable } from './primitiveProps'
 import { View } from './primitives'
 import { Viewport, type Extent, type ViewportHandle } from './Viewport'
 
 export interface ScrollHandle {
   scrollTo(y: number): void
+  scrollBy(distance: number): void
+  /** Scrolls as little as it takes for a view inside to be seen, with its top first. */
+  reveal(view: Measurable): void
 }
 
 interface Props {
   children: ReactNode
-  /** Lays out the centred column. */
-  className?: string
-  /** Shows an arrow while there is more below. */
-  cue?: boolean
+  /** It is only as high as its content, while there is room for that. */
+  fitsContent?: boolean
+  onScroll?: (offset: number) => void
   ref?: Ref<ScrollHandle>
 }
 
-const SLACK = 8
+/** Rounding can make content that fits seem this much too high. */
+const SLACK = 1.5
+const PAGE = 0.7
 
-export function Column({ className, children }: Pick<Props, 'className' | 'children'>): ReactNode {
+const ScrollContext = createContext<{ handle: ScrollHandle; scrolls: boolean } | null>(null)
+
+/** The nearest area around this component, if it has more content than it shows. */
+export function useScrollArea(): ScrollHandle | undefined {
+  const area = useContext(ScrollContext)
+  return area?.scrolls ? area.handle : undefined
+}
+
+/** Brings a view into sight when `wanted` turns true. */
+export function useReveal(view: RefObject<Measurable | null>, wanted: boolean): void {
+  const area = useScrollArea()
+  useEffect(() => {
+    if (wanted && view.current) area?.reveal(view.current)
+  }, [area, view, wanted])
+}
+
+export function Column({ className, children }: { className?: string; children: ReactNode }): ReactNode {
   return (
     <View className={`self-center ${className ?? ''}`} style={{ width: useAppearance().width }}>
       {children}
@@ -29,41 +62,57 @@ export function Column({ className, children }: Pick<Props, 'className' | 'child
   )
 }
 
-export function Scroll({ children, className, cue, ref }: Props): ReactNode {
+/** Scrolls what doesn't fit. The arrow that says so has a strip of its own, and so covers nothing. */
+export function Scroll({ children, fitsContent = false, onScroll, ref }: Props): ReactNode {
+  const frame = useRef<Measurable>(null)
   const view = useRef<ViewportHandle>(null)
   const extent = useRef<Extent>({ offset: 0, visible: Infinity, content: 0 })
-  const [moreBelow, setMoreBelow] = useState(false)
-  const [scrolls, setScrolls] = useState(false)
+  const [cue, setCue] = useState<'down' | 'up' | null>(null)
+  const scrolls = cue !== null
   const measure = (change: Partial<Extent>): void => {
     const { offset, visible, content } = Object.assign(extent.current, change)
-    setMoreBelow(content - offset - visible > SLACK)
-    setScrolls(content > visible)
+    if (change.offset !== undefined) onScroll?.(offset)
+    const whole = frame.current?.getBoundingClientRect().height ?? visible
+    if (content <= whole + SLACK) setCue(null)
+    else setCue(content - offset - visible > spacing[1] ? 'down' : 'up')
   }
-  useImperativeHandle(ref, () => ({
-    scrollTo: (y) => {
-      if (y !== extent.current.offset) view.current?.scrollTo(y, false)
-    },
-  }))
-  const pageDown = (): void => {
-    const { offset, visible } = extent.current
-    view.current?.scrollTo(offset + visible * 0.7, useSettings.getState().animations)
-  }
+  const [handle] = useState((): ScrollHandle => {
+    const move = (y: number, animated: boolean): void => {
+      const to = Math.max(0, y)
+      if (to === extent.current.offset) return
+      guardEveryControl()
+      view.current?.scrollTo(to, animated)
+    }
+    return {
+      scrollTo: (y) => move(y, false),
+      scrollBy: (distance) => move(extent.current.offset + distance, useSettings.getState().animations),
+      reveal: (target) => {
+        const [area, box] = [frame.current!.getBoundingClientRect(), target.getBoundingClientRect()]
+        const above = box.y - area.y - spacing[1]
+        const below = box.y + box.height - (area.y + area.height - sizes.scrollCue)
+        move(extent.current.offset + Math.min(above, Math.max(0, below)), false)
+      },
+    }
+  })
+  useImperativeHandle(ref, () => handle)
+  const area = useMemo(() => ({ handle, scrolls }), [handle, scrolls])
   return (
-    <View className="flex-1">
+    <View ref={frame} className={fitsContent ? 'shrink' : 'flex-1'}>
       {/* A page of text with no control in it must still scroll by keyboard. */}
-      <Viewport ref={view} focusable={scrolls} onMeasure={cue ? measure : undefined}>
-        <Column className={`grow ${className ?? ''}`}>{children}</Column>
+      <Viewport ref={view} focusable={scrolls} fills={!fitsContent} onMeasure={measure}>
+        <ScrollContext value={area}>{children}</ScrollContext>
       </Viewport>
-      {moreBelow && (
-        <View className="absolute bottom-1 self-end px-1">
-          <IconButton
-            testID="scroll-cue"
-            icon="down"
-            tone="chosen"
-            radius="pill"
-            label={t('common.more')}
-            onPress={pageDown}
-          />
+      {cue && (
+        <View
+          testID="scroll-cue"
+          aria-hidden
+          className="items-center justify-center"
+          style={{ height: sizes.scrollCue }}
+          onTouchEnd={() => handle.scrollBy(extent.current.visible * (cue === 'down' ? PAGE : -PAGE))}
+        >
+          <View className="own-colors h-full justify-center rounded-pill bg-sky-deep px-5">
+            <Icon name={cue} size="small" color="white" />
+          </View>
         </View>
       )}
     </View>

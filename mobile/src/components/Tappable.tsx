@@ -1,31 +1,61 @@
-import { chosenState, inLanguage } from '@/services/access'
+import { chosenState, inLanguage } from '@/services/accessibility'
 import { borders, radii, sizes, tones, type Tone } from '@lapis/theme'
-import { useId, type ReactNode } from 'react'
-import type { PressableProps, ViewStyle } from 'react-native'
-import { Pressable, View } from './primitives'
+import { memo, useId, type ReactNode } from 'react'
+import { Control, type ControlProps } from './Control'
+import type { ViewStyle } from './primitiveProps'
+import { View } from './primitives'
 
-export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
-  /** What a screen reader calls it. */
-  label: string
+export interface TappableProps extends Omit<ControlProps, 'children'> {
   /** The label's language, where it is not the interface's. */
   language?: string
   description?: string
   chosen?: boolean
   tone?: Tone
   radius?: keyof typeof radii
-  /** Lays out what is on the face. */
-  className?: string
-  /** Sizes the whole. */
-  style?: ViewStyle
   children?: ReactNode
 }
 
-const SINK = borders.edge - borders.side
+const { side, edge } = borders
 
-/** A raised surface whose bottom edge sinks while it is pressed. Every control is one. */
+/** The border keeps the content clear of the face's own. */
+const SURFACE: ViewStyle = {
+  minWidth: sizes.target,
+  minHeight: sizes.target,
+  borderWidth: side,
+  borderBottomWidth: edge,
+  borderColor: 'transparent',
+}
+
+const Face = memo(function Face(props: {
+  tone: Tone
+  radius: keyof typeof radii
+  pressed: boolean
+}): ReactNode {
+  const { tone, radius, pressed } = props
+  return (
+    <View
+      className="face absolute"
+      style={{
+        top: pressed ? edge - side * 2 : -side,
+        bottom: -edge,
+        left: -side,
+        right: -side,
+        backgroundColor: tones[tone].face,
+        borderColor: tones[tone].edge,
+        borderRadius: radii[radius],
+        borderWidth: side,
+        borderBottomWidth: pressed ? side : edge,
+      }}
+    />
+  )
+})
+
+/**
+ * A control on a raised face, whose bottom edge sinks while it is pressed. The face lies behind the content and
+ * takes no part in the layout: on a phone, a child with `flexGrow` would inflate a control that should fit its text.
+ */
 export function Tappable(props: TappableProps): ReactNode {
   const {
-    label,
     language,
     description,
     chosen,
@@ -38,31 +68,21 @@ export function Tappable(props: TappableProps): ReactNode {
   } = props
   const descriptionId = useId()
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
+    <Control
       {...(language && inLanguage(language, 'ltr'))}
       {...(description && { accessibilityHint: description, 'aria-describedby': descriptionId })}
       {...(chosen !== undefined && chosenState(chosen))}
       {...rest}
-      style={{ minWidth: sizes.target, minHeight: sizes.target, borderRadius: radii[radius], ...style }}
+      className={`items-center justify-center ${className ?? ''}`}
+      style={{ ...SURFACE, borderRadius: radii[radius], ...style }}
     >
       {({ pressed }) => (
-        <View
-          className={`face grow select-none items-center justify-center ${className ?? ''}`}
-          style={{
-            backgroundColor: tones[tone].face,
-            borderColor: tones[tone].edge,
-            borderRadius: radii[radius],
-            borderWidth: borders.side,
-            borderBottomWidth: pressed ? borders.side : borders.edge,
-            marginTop: pressed ? SINK : 0,
-          }}
-        >
+        <>
+          <Face tone={tone} radius={radius} pressed={pressed} />
           {children}
           {description && <View id={descriptionId} aria-label={description} aria-hidden className="hidden" />}
-        </View>
+        </>
       )}
-    </Pressable>
+    </Control>
   )
 }

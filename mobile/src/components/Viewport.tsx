@@ -15,27 +15,29 @@ export interface ViewportProps {
   children: ReactNode
   /** Whether the keyboard stops here. */
   focusable: boolean
-  onMeasure?: (change: Partial<Extent>) => void
+  /** It takes all the height that is offered, and its content fills it at least. Otherwise it fits its content. */
+  fills: boolean
+  onMeasure: (change: Partial<Extent>) => void
   ref: Ref<ViewportHandle>
 }
 
-/** The platform's own vertical scrolling. Its content fills it at least. */
-export function Viewport({ children, focusable, onMeasure, ref }: ViewportProps): ReactNode {
+/** The platform's own vertical scrolling. */
+export function Viewport({ children, focusable, fills, onMeasure, ref }: ViewportProps): ReactNode {
   const view = useRef<ScrollView>(null)
   useImperativeHandle(ref, () => ({ scrollTo: (y, animated) => view.current?.scrollTo({ y, animated }) }))
+  const growth = { flexGrow: Number(fills) }
   return (
     <ScrollView
       ref={view}
       tabIndex={focusable ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
-      scrollEventThrottle={100}
-      contentContainerStyle={{ flexGrow: 1 }}
-      {...(onMeasure && {
-        onLayout: ({ nativeEvent }) => onMeasure({ visible: nativeEvent.layout.height }),
-        onContentSizeChange: (_, content) => onMeasure({ content }),
-        onScroll: ({ nativeEvent }) => onMeasure({ offset: nativeEvent.contentOffset.y }),
-      })}
+      scrollEventThrottle={32}
+      style={growth}
+      contentContainerStyle={growth}
+      onLayout={({ nativeEvent }) => onMeasure({ visible: nativeEvent.layout.height })}
+      onContentSizeChange={(_, content) => onMeasure({ content })}
+      onScroll={({ nativeEvent }) => onMeasure({ offset: nativeEvent.contentOffset.y })}
     >
       {children}
     </ScrollView>

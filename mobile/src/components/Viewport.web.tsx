@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react'
 import type { ViewportProps } from './Viewport'
 
-export function Viewport({ children, focusable, onMeasure, ref }: ViewportProps): ReactNode {
+export function Viewport({ children, focusable, fills, onMeasure, ref }: ViewportProps): ReactNode {
   const view = useRef<HTMLDivElement>(null)
   const content = useRef<HTMLDivElement>(null)
   useImperativeHandle(ref, () => ({
@@ -9,7 +9,7 @@ export function Viewport({ children, focusable, onMeasure, ref }: ViewportProps)
   }))
   const resized = useEffectEvent(() => {
     if (view.current && content.current)
-      onMeasure?.({ visible: view.current.offsetHeight, content: content.current.offsetHeight })
+      onMeasure({ visible: view.current.offsetHeight, content: content.current.offsetHeight })
   })
   useEffect(() => {
     const observer = new ResizeObserver(() => resized())
@@ -20,9 +20,11 @@ export function Viewport({ children, focusable, onMeasure, ref }: ViewportProps)
   return (
     <div
       ref={view}
-      className="view flex-1 overflow-y-auto overflow-x-hidden"
+      className={fills ? 'view viewport flex-1' : 'view viewport shrink'}
+      // An area that can scroll costs time in every frame, so it can only while it must.
+      style={focusable ? undefined : { overflow: 'clip' }}
       tabIndex={focusable ? 0 : undefined}
-      onScroll={({ currentTarget }) => onMeasure?.({ offset: currentTarget.scrollTop })}
+      onScroll={({ currentTarget }) => onMeasure({ offset: currentTarget.scrollTop })}
     >
       <div ref={content} className="view grow">
         {children}

@@ -8,6 +8,10 @@ import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck'
 import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown'
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft'
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight'
+import { faChevronUp } from '@fortawesome/free-solid-svg-icons/faChevronUp'
+import { faTableList } from '@fortawesome/free-solid-svg-icons/faTableList'
+import { faChalkboardUser } from '@fortawesome/free-solid-svg-icons/faChalkboardUser'
+import { faForwardStep } from '@fortawesome/free-solid-svg-icons/faForwardStep'
 import { faCircle } from '@fortawesome/free-solid-svg-icons/faCircle'
 import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo'
 import { faClone } from '@fortawesome/free-solid-svg-icons/faClone'
@@ -31,7 +35,6 @@ import { faPuzzlePiece } from '@fortawesome/free-solid-svg-icons/faPuzzlePiece'
 import { faRotateLeft } from '@fortawesome/free-solid-svg-icons/faRotateLeft'
 import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight'
 import { faShareNodes } from '@fortawesome/free-solid-svg-icons/faShareNodes'
-import { faSquare } from '@fortawesome/free-solid-svg-icons/faSquare'
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar'
 import { faStop } from '@fortawesome/free-solid-svg-icons/faStop'
 import { faThumbsDown } from '@fortawesome/free-solid-svg-icons/faThumbsDown'
@@ -45,6 +48,10 @@ export const ICONS = {
   back: faChevronLeft,
   forward: faChevronRight,
   down: faChevronDown,
+  up: faChevronUp,
+  schema: faTableList,
+  lesson: faChalkboardUser,
+  skip: faForwardStep,
   play: faPlay,
   pause: faPause,
   stop: faStop,
@@ -83,7 +90,6 @@ export const ICONS = {
   link: faLink,
   sort: faArrowsLeftRight,
   cards: faClone,
-  square: faSquare,
 }
 
 export type IconName = keyof typeof ICONS

@@ -1,11 +1,12 @@
 import languageChunks from '@/generated/strings'
-import { setPageLanguage } from '@/services/access'
-import i18next from 'i18next'
-import { initReactI18next } from 'react-i18next'
+import { setPageLanguage } from '@/services/accessibility'
+import i18next, { type TFunction } from 'i18next'
+import { create } from 'zustand'
+import type { MessageKey } from './keys'
 import { directionOf } from './languages'
 import './plurals'
 
-void i18next.use(initReactI18next).init({
+void i18next.init({
   resources: {},
   initAsync: false,
   fallbackLng: false,
@@ -14,16 +15,20 @@ void i18next.use(initReactI18next).init({
   showSupportNotice: false,
   // React escapes text itself, and a name such as "$t(x)" must stay as typed.
   interpolation: { escapeValue: false, skipOnVariables: true },
-  react: { useSuspense: false },
 })
 
-let wanted = ''
-let shown: Record<string, string> = {}
-
-/** A string that takes no values, read straight from the language in use, for the parts that answer a tap. */
-export function plainText(key: string): string {
-  return shown[key] ?? key
+/** Every render asks for the same few labels, so a text without variables is looked up once. */
+function translatorFor(language: string): TFunction {
+  const translate = i18next.getFixedT(language) as (key: MessageKey, variables?: object) => string
+  const known: Partial<Record<MessageKey, string>> = {}
+  return ((key: MessageKey, variables?: object) =>
+    variables ? translate(key, variables) : (known[key] ??= translate(key))) as TFunction
 }
+
+/** The language on screen, and `t`, which translates a key into it. */
+export const useTranslation = create(() => ({ language: 'it', t: translatorFor('it') }))
+
+let wanted = ''
 
 /** Loads a language and switches to it, unless another was asked for in the meantime. */
 export async function switchLanguage(language: string): Promise<void> {
@@ -33,7 +38,7 @@ export async function switchLanguage(language: string): Promise<void> {
     i18next.addResourceBundle(language, 'translation', strings, false, true)
   }
   if (wanted !== language || i18next.language === language) return
-  shown = i18next.getResourceBundle(language, 'translation')
   setPageLanguage(language, directionOf(language))
-  await i18next.changeLanguage(language)
+  void i18next.changeLanguage(language)
+  useTranslation.setState({ language, t: translatorFor(language) })
 }

@@ -1,4 +1,4 @@
-import type { Direction } from '@/services/access'
+import type { Direction } from '@/services/accessibility'
 
 /** Each interface language under its own name. */
 export const LANGUAGES: Record<string, string> = {

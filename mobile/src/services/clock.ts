@@ -1,6 +1,6 @@
 import { format } from 'date-fns-tz/format'
 
 /** The local day, as YYYY-MM-DD. */
-export function localDate(moment: Date): string {
-  return format(moment, 'yyyy-MM-dd')
+export function localDate(date: Date): string {
+  return format(date, 'yyyy-MM-dd')
 }

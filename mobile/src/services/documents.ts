@@ -3,6 +3,13 @@ import { Asset } from 'expo-asset'
 import { File, Paths } from 'expo-file-system'
 import { printAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
+import { pupilCopy, pupilName } from './pupilCopy'
+
+/** An opened worksheet, and whether it is to be handed out with its key. */
+export interface Handout {
+  uri: string
+  withKey: boolean
+}
 
 /** iOS rejects with this code when the print dialog is closed without printing. */
 const CANCELLED = 'ERR_PRINT_INCOMPLETE'
@@ -15,15 +22,34 @@ export async function openDocument(id: string): Promise<string> {
   return copy.uri
 }
 
-/** Rejects with the system's own message when it can't print. */
-export async function printDocument(uri: string): Promise<void> {
+async function fileOf({ uri, withKey }: Handout): Promise<string> {
+  if (withKey) return uri
+  const pdf = await pupilCopy(await new File(uri).bytes())
+  const copy = new File(pupilName(uri))
+  copy.create({ overwrite: true })
+  copy.write(pdf)
+  return copy.uri
+}
+
+/** Expo puts the name of the call that failed before the system's own words. */
+const EXPO_PREFIX = /^.*Caused by: /s
+
+/** Opens the print dialog, unless the screen was `left` first. Gives the system's message if it refuses. */
+export async function printDocument(handout: Handout, left: AbortSignal): Promise<string | void> {
+  const uri = await fileOf(handout)
+  if (left.aborted) return
   try {
     await printAsync({ uri })
   } catch (error) {
-    if ((error as { code?: string }).code !== CANCELLED) throw error
+    const { code, message } = error as Error & { code?: string }
+    if (code !== CANCELLED) return message.replace(EXPO_PREFIX, '')
   }
 }
 
-export function shareDocument(uri: string, title: string): Promise<void> {
-  return shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: title })
+export async function shareDocument(handout: Handout, title: string): Promise<void> {
+  await shareAsync(await fileOf(handout), {
+    mimeType: 'application/pdf',
+    UTI: 'com.adobe.pdf',
+    dialogTitle: title,
+  })
 }

@@ -1,5 +1,7 @@
 import type * as Phone from './documents'
+import { download } from './download.web'
 import { drawPages, fetchPdf } from './pdf.web'
+import { pupilCopy, pupilName, pupilPages } from './pupilCopy'
 
 /** An A4 page at 216 dots an inch. */
 const PRINT_WIDTH = 1786
@@ -13,19 +15,18 @@ const PRINT_STYLES = `
   #printout canvas { height: 99vh; object-fit: contain; break-inside: avoid }
   #printout canvas + canvas { break-before: page }
 }`
-/** Safari reads a download's address some time after the click. */
-const DOWNLOAD_LIFETIME = 60_000
 
 let clearPrintout = (): void => {}
 
 export const openDocument: typeof Phone.openDocument = async (id) => `/worksheets/${id}.pdf`
 
 /** Phone browsers can't print a PDF in a frame, so its pages take the app's place on paper. */
-export const printDocument: typeof Phone.printDocument = async (uri) => {
+export const printDocument: typeof Phone.printDocument = async ({ uri, withKey }, left) => {
   const pages = await drawPages(uri, PRINT_WIDTH)
+  if (left.aborted) return
   clearPrintout()
   const printout = Object.assign(document.createElement('div'), { id: 'printout' })
-  printout.append(...pages.map(({ canvas }) => canvas))
+  printout.append(...(withKey ? pages : pupilPages(pages)).map(({ canvas }) => canvas))
   const styles = new CSSStyleSheet()
   styles.replaceSync(PRINT_STYLES)
   document.body.append(printout)
@@ -41,8 +42,10 @@ export const printDocument: typeof Phone.printDocument = async (uri) => {
 }
 
 /** The file is fetched first, since a link to it would bypass the offline cache. */
-export const shareDocument: typeof Phone.shareDocument = async (uri) => {
-  const href = URL.createObjectURL(await fetchPdf(uri))
-  Object.assign(document.createElement('a'), { href, download: uri.split('/').at(-1) }).click()
-  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_LIFETIME)
+export const shareDocument: typeof Phone.shareDocument = async ({ uri, withKey }) => {
+  const name = uri.split('/').at(-1)!
+  const file = await fetchPdf(uri)
+  if (withKey) return download(name, file)
+  const copy = await pupilCopy(new Uint8Array(await file.arrayBuffer()))
+  download(pupilName(name), new Blob([copy], { type: 'application/pdf' }))
 }

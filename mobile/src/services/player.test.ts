@@ -18,11 +18,11 @@ afterEach(() => {
 })
 
 /** Starts a sound. `after` lets time pass, and gives how the sound has gone so far. */
-async function begin(sound = { clip }) {
+async function begin(sound = { clip }, playback = {}) {
   const stop = new AbortController()
   let outcome = 'playing'
-  play(sound, stop.signal).then(
-    () => (outcome = 'ended'),
+  play(sound, { stop: stop.signal, ...playback }).then(
+    (how) => (outcome = how ?? 'ended'),
     (error) => (outcome = error.message),
   )
   const after = (ms = 0) => jest.advanceTimersByTimeAsync(ms).then(() => outcome)
@@ -61,7 +61,7 @@ test('a stop ends the sound', async () => {
 
 test('a stop that comes before the sound has started leaves it unplayed', async () => {
   const stop = new AbortController()
-  const playing = play({ clip }, stop.signal)
+  const playing = play({ clip }, { stop: stop.signal })
   stop.abort()
   await playing
   expect(players).toEqual([])
@@ -73,6 +73,17 @@ test('a pause by the system ends the sound, but buffering does not', async () =>
   player.report({ playing: false, timeControlStatus: 'waitingToPlayAtSpecifiedRate' })
   expect(await after()).toBe('playing')
   player.report({ playing: false })
+  expect(await after()).toBe('interrupted')
+})
+
+test('a slow voice plays at its rate, and tells how far it has come', async () => {
+  const onPosition = jest.fn()
+  const { player, after } = await begin({ clip }, { rate: 0.8, onPosition })
+  player.start()
+  player.report({ currentTime: 0.4 })
+  expect(player.rate).toBe(0.8)
+  expect(onPosition.mock.calls).toEqual([[0], [0.4]])
+  player.finish()
   expect(await after()).toBe('ended')
 })
 

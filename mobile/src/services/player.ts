@@ -16,11 +16,11 @@ function assetOf(sound: Sound): number {
   return asset()
 }
 
-function playToEnd(player: AudioPlayer, stop: AbortSignal): Promise<void> {
+function playToEnd(player: AudioPlayer, { stop, onPosition }: Parameters<Play>[1]): ReturnType<Play> {
   let stalled: ReturnType<typeof setTimeout> | undefined
   let updates: { remove(): void } | undefined
   let started = false
-  return new Promise<void>((resolve, reject) => {
+  return new Promise<Awaited<ReturnType<Play>>>((resolve, reject) => {
     const awaitReport = (): void => {
       clearTimeout(stalled)
       stalled = setTimeout(() => reject(new Error('The player stalled')), STALLED_MS)
@@ -30,8 +30,10 @@ function playToEnd(player: AudioPlayer, stop: AbortSignal): Promise<void> {
       // A call or unplugged headphones pause the player, and it never reports a finish.
       const interrupted = started && status.timeControlStatus === 'paused'
       started ||= status.playing
+      if (status.playing) onPosition?.(status.currentTime)
       if (status.error) reject(new Error(status.error))
-      else if (status.didJustFinish || interrupted) resolve()
+      else if (status.didJustFinish) resolve()
+      else if (interrupted) resolve('interrupted')
       else awaitReport()
     })
     awaitReport()
@@ -42,15 +44,16 @@ function playToEnd(player: AudioPlayer, stop: AbortSignal): Promise<void> {
   })
 }
 
-export const play: Play = async (sound, stop) => {
+export const play: Play = async (sound, playback) => {
   // A child who can't read depends on the voice, so it plays with the ringer switched off too.
-  // Ducking would pump other apps' sound down and up between one clip and the next.
-  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' })
-  if (stop.aborted) return
+  // A player that mixes with others takes no audio focus, and Android would not pause it for a call.
+  await setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' })
+  if (playback.stop.aborted) return
   // Otherwise iOS closes the session 100 ms after a clip, which stops the next if that is still loading.
   const player = createAudioPlayer(assetOf(sound), { keepAudioSessionActive: true })
   try {
-    await playToEnd(player, stop)
+    player.setPlaybackRate(playback.rate ?? 1, 'medium')
+    return await playToEnd(player, playback)
   } finally {
     player.pause()
     // `remove` takes it off the module's list, and only `release` frees its decoder.

@@ -1,8 +1,18 @@
 import type { KeyValueStore } from '@lapis/rules'
 import AsyncStorage from '@react-native-async-storage/async-storage'
+import { readEach } from './storageReading'
 
 export const storage: KeyValueStore = {
-  get: (key) => AsyncStorage.getItem(key),
+  async readAll() {
+    const keys = await AsyncStorage.getAllKeys()
+    return AsyncStorage.multiGet(keys).then(
+      (entries) => new Map(entries),
+      () => readEach(keys, (key) => AsyncStorage.getItem(key)),
+    )
+  },
   set: (key, value) => AsyncStorage.setItem(key, value),
-  remove: (key) => AsyncStorage.removeItem(key),
+  remove: (keys) => AsyncStorage.multiRemove(keys),
 }
+
+/** Lets a browser open its database while the rest of the app is still starting. */
+export function warmUpStorage(): void {}

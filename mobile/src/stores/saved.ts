@@ -1,43 +1,71 @@
 import { TOPICS } from '@/content/catalog'
 import { localDate } from '@/services/clock'
 import { newId } from '@/services/identity'
-import { storage } from '@/services/storage'
+import { storage, warmUpStorage } from '@/services/storage'
 import {
   activeProfileOf,
-  Keeper,
+  Persistence,
   newLearner,
-  NOTHING_SAVED,
+  NOT_OPENED,
   type AppEvent,
-  type Kept,
+  type PersistenceState,
   type Learner,
   type LearnerEvent,
-  type Occasion,
+  type EventContext,
   type Profile,
 } from '@lapis/rules'
 import { create } from 'zustand'
 
 const NO_LEARNER = newLearner()
+const FIRST_RETRY_MS = 1000
+const SLOWEST_RETRY_MS = 15_000
 
-export const useSaved = create<Kept>(() => ({ saved: NOTHING_SAVED, notSaved: false, newerData: false }))
+warmUpStorage()
 
-function now(): Occasion {
-  const moment = new Date()
-  return { at: moment.toISOString(), date: localDate(moment), topics: TOPICS, newId }
+export const useSaved = create<PersistenceState>(() => NOT_OPENED)
+
+function now(): EventContext {
+  const date = new Date()
+  return { at: date.toISOString(), date: localDate(date), topics: TOPICS, newId }
 }
 
-let keeper: Keeper | undefined
+let persistence: Persistence | undefined
 
-/** Reads the stored data afresh. No event is taken before this. */
+let retry: ReturnType<typeof setTimeout> | undefined
+let retryMs = FIRST_RETRY_MS
+
+export function retryStorage(): void {
+  void persistence?.sync()
+}
+
+/** A failed read or write is tried again at each change, and also unasked, at growing intervals. */
+function scheduleRetry({ unread, notSaved }: PersistenceState): void {
+  clearTimeout(retry)
+  if (!unread && !notSaved) retryMs = FIRST_RETRY_MS
+  else
+    retry = setTimeout(() => {
+      retryMs = Math.min(retryMs * 2, SLOWEST_RETRY_MS)
+      retryStorage()
+    }, retryMs)
+}
+
+/** Reads the stored data afresh, and resolves once that has succeeded or failed. No event is taken before this. */
 export function openSaved(): Promise<void> {
-  keeper = new Keeper(storage, now, useSaved.setState)
-  return keeper.sync()
+  return new Promise((opened, failed) => {
+    persistence = new Persistence(storage, now, (state) => {
+      useSaved.setState(state)
+      scheduleRetry(state)
+      opened()
+    })
+    persistence.sync().catch(failed)
+  })
 }
 
 export function dispatch(event: AppEvent): void {
-  void keeper?.dispatch(event)
+  void persistence?.dispatch(event)
 }
 
-function learnerOf({ saved }: Kept): Learner {
+function learnerOf({ saved }: PersistenceState): Learner {
   return saved.learners[activeProfileOf(saved)?.id ?? ''] ?? NO_LEARNER
 }
 
@@ -63,5 +91,5 @@ export function useProfileId(): string | undefined {
 }
 
 export function useLearner<K extends keyof Learner>(collection: K): Learner[K] {
-  return useSaved((kept) => learnerOf(kept)[collection])
+  return useSaved((state) => learnerOf(state)[collection])
 }

@@ -21,6 +21,7 @@ class Player {
     const status = {
       playing,
       timeControlStatus: playing ? 'playing' : 'paused',
+      currentTime: 0,
       didJustFinish: false,
       error: null,
     }
@@ -32,6 +33,7 @@ class Player {
     Object.assign(this, changes)
   }
 
+  setPlaybackRate = (rate) => this.call({ rate })
   play = () => this.call({ asked: true })
   pause = () => this.call({ playing: false })
   remove = () => this.call({ listed: false })

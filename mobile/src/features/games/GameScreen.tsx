@@ -1,12 +1,12 @@
 import { TOPICS } from '@/content/catalog'
-import { usePacks } from '@/content/packs'
-import { ResultFrame } from '@/features/session/ResultFrame'
-import { GoHome } from '@/features/shell/GoHome'
+import { useChunks } from '@/content/chunks'
+import { ResultFrame } from '@/features/result/ResultFrame'
+import { GoHome } from '@/components/GoHome'
+import { useTranslation } from '@/i18n'
 import { dispatchForLearner, useLearner } from '@/stores/saved'
 import { GAMES, gameTopics, playedItems, suitsGame, type Game } from '@lapis/rules'
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { leaveGame } from './game'
 import { ItemGame } from './ItemGame'
 import { MemoryGame } from './MemoryGame'
@@ -17,9 +17,9 @@ function Round({ game, onAgain }: { game: Game; onAgain: () => void }): ReactNod
   const [topicIds] = useState(() => gameTopics(TOPICS, game, progress, Math.random))
   const [points, setPoints] = useState(0)
   const [ended, setEnded] = useState(false)
-  const packs = usePacks(topicIds)
+  const chunks = useChunks(topicIds)
   if (topicIds.length === 0) return <GoHome />
-  if (!packs) return null
+  if (!chunks) return null
   if (ended) {
     return (
       <ResultFrame
@@ -39,10 +39,11 @@ function Round({ game, onAgain }: { game: Game; onAgain: () => void }): ReactNod
     dispatchForLearner({ type: 'gameScored', points: earned })
     if (finished) dispatchForLearner({ type: 'gameFinished' })
   }
-  const items = playedItems(
-    packs.flatMap((pack) => pack.items),
-    progress,
-  ).filter((item) => suitsGame(item, game))
+  const ofTopics = chunks.flatMap((chunk) => chunk.items)
+  // Memory asks no grammar, so it takes its words from all levels of a played topic: one level may have no pictures.
+  const items = (game === 'memory' ? ofTopics : playedItems(ofTopics, progress)).filter((item) =>
+    suitsGame(item, game),
+  )
   const Board = game === 'memory' ? MemoryGame : ItemGame
   return <Board items={items} onScore={score} onEnd={() => setEnded(true)} />
 }

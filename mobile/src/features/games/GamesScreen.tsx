@@ -6,22 +6,47 @@ import type { IconName } from '@/components/icons'
 import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
 import { TOPICS } from '@/content/catalog'
+import { planTitle } from '@/features/launch/titles'
+import { useLauncher } from '@/features/launch/useLauncher'
+import { useTranslation } from '@/i18n'
 import { useLearner, useProfile } from '@/stores/saved'
-import { GAMES, gameTopics, openingTopic, type Game } from '@lapis/rules'
+import { GAMES, gameTopics, isPlayed, openingLevel, type Game } from '@lapis/rules'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
 const ICONS: Record<Game, IconName> = { articles: 'link', sort: 'sort', memory: 'cards' }
+
+/** Names the level that opens a closed game, and leads to it. A new topic is met by way of its card. */
+function WayIn({ game }: { game: Game }): ReactNode {
+  const { t } = useTranslation()
+  const [launch, dialog] = useLauncher()
+  const progress = useLearner('progress')
+  const plan = {
+    kind: 'topic',
+    ...openingLevel(TOPICS, game, progress, useProfile()?.startGrade ?? 1),
+  } as const
+  return (
+    <>
+      <AppText color="muted">{t('games.closed')}</AppText>
+      <Button
+        testID={`unlock-${game}`}
+        icon="learn"
+        label={planTitle(t, plan)}
+        onPress={() =>
+          isPlayed(progress, plan.topicId) ? launch(plan) : router.navigate(`/topic/${plan.topicId}`)
+        }
+      />
+      {dialog}
+    </>
+  )
+}
 
 export function GamesScreen(): ReactNode {
   const { t } = useTranslation()
   const progress = useLearner('progress')
-  const grade = useProfile()?.startGrade ?? 1
   return (
-    <Screen cue title={t('tabs.games')}>
+    <Screen title={t('tabs.games')}>
       {GAMES.map((game) => {
-        const topic = openingTopic(TOPICS, game, grade)
         return (
           <Card key={game} title={t(`games.${game}`)}>
             <View className="flex-row items-center gap-3">
@@ -38,15 +63,7 @@ export function GamesScreen(): ReactNode {
                 onPress={() => router.navigate(`/game/${game}`)}
               />
             ) : (
-              <>
-                <AppText color="muted">{t('games.closed')}</AppText>
-                <Button
-                  testID={`unlock-${game}`}
-                  icon="learn"
-                  label={t(topic.titleKey)}
-                  onPress={() => router.navigate(`/topic/${topic.id}`)}
-                />
-              </>
+              <WayIn game={game} />
             )}
           </Card>
         )

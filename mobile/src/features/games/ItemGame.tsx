@@ -4,12 +4,12 @@ import { useState, type ReactNode } from 'react'
 import { createStore, useStore } from 'zustand'
 import { leaveGame, type GameProps } from './game'
 
-const PLAN = { id: 'game', profileId: '', kind: 'game', topicId: null, level: null, grade: null } as const
+const PLAN = { id: 'game', profileId: '', kind: 'game' } as const
 
 /** Article match and word sort run in the session's own frame, on a session that is never saved. */
 export function ItemGame({ items, onScore, onEnd }: GameProps): ReactNode {
   const [game] = useState(() =>
-    createStore(() => dealSession(PLAN, drawItems(items, [], Math.random), Math.random)),
+    createStore(() => dealSession(PLAN, drawItems(items, undefined, Math.random), Math.random)),
   )
   const session = useStore(game)
   const item = items.find(({ id }) => id === session.itemIds[session.index])!

@@ -1,4 +1,4 @@
-import { useAppearance } from '@/components/appearance'
+import { lineCount, lineHeightOf, useAppearance } from '@/components/appearance'
 import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
 import { ItalianText } from '@/components/ItalianText'
@@ -6,21 +6,21 @@ import { Picture } from '@/components/Picture'
 import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
 import { Tappable } from '@/components/Tappable'
-import { italianOf } from '@/content/packs'
+import { italianOf } from '@/content/chunks'
 import { Guide } from '@/features/guide/Guide'
 import { useAutoRead } from '@/features/guide/useAutoRead'
 import { VoiceButton } from '@/features/guide/VoiceButton'
-import { columnWidth } from '@/features/session/items/layout'
-import { Mark } from '@/features/session/items/Tile'
-import { MainButton } from '@/features/session/MainButton'
+import { MainButton } from '@/features/session/frame/MainButton'
+import { columnWidth, TILE_INSET } from '@/features/session/items/layout'
+import { StateMark } from '@/features/session/items/StateMark'
+import { useTranslation } from '@/i18n'
 import { dealMemory, POINTS, turnCard } from '@lapis/rules'
-import { sizes } from '@lapis/theme'
+import { sizes, spacing } from '@lapis/theme'
 import { useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { createStore, useStore } from 'zustand'
 import { leaveGame, type GameProps } from './game'
 
-const CARD_HEIGHT = 76
+const LINES = ['lapis.memory', 'lapis.memory.different', 'lapis.memory.pair'] as const
 
 export function MemoryGame({ items, onScore, onEnd }: GameProps): ReactNode {
   const { t } = useTranslation()
@@ -28,9 +28,14 @@ export function MemoryGame({ items, onScore, onEnd }: GameProps): ReactNode {
   const [game] = useState(() => createStore(() => dealMemory(items, Math.random)))
   const { cards, turned, matched } = useStore(game)
   const found = turned.length === 0 && matched.length > 0
-  const line = `lapis.memory${found ? '.pair' : turned.length === 2 ? '.different' : ''}`
+  const line = LINES[found ? 2 : turned.length === 2 ? 1 : 0]
   const speech = [italianOf(line)]
-  useAutoRead(line, turned.length === 1 ? [] : speech, found ? 'right' : undefined)
+  const word = cards[turned.at(-1) ?? matched.at(-1) ?? -1]?.speech
+  const named = word ? [word] : []
+  useAutoRead(`${turned} ${matched}`, turned.length === 1 ? named : [...named, ...speech], {
+    effect: found ? 'right' : undefined,
+    anyway: () => named,
+  })
   const turn = (card: number): void => {
     const before = game.getState()
     const after = turnCard(before, card)
@@ -38,20 +43,39 @@ export function MemoryGame({ items, onScore, onEnd }: GameProps): ReactNode {
     if (after.matched.length > before.matched.length)
       onScore(POINTS.first, after.matched.length === cards.length)
   }
-  const finished = matched.length === cards.length
+  // Every card has room for the longest face, so that turning one moves nothing.
+  const width = columnWidth(look, 2)
+  const room = width - TILE_INSET
+  const side = sizes.picture.small * look.zoom
+  const lines = Math.max(
+    ...cards.map(({ word, pictureOnly }) => (pictureOnly ? 1 : lineCount(look, word, 'answer', false, room))),
+  )
+  // Syllables don't fill their lines, so a word of three lines may need a fourth.
+  const spareLine = lines > 2 ? 1 : 0
+  const height = (lines + spareLine) * lineHeightOf(look, 'answer') + side + spacing[3]
   return (
     <Screen
-      cue
       title={t('games.memory')}
       onBack={leaveGame}
       header={<VoiceButton texts={speech} />}
-      footer={<MainButton action="next" ready={finished} moment={String(finished)} onPress={onEnd} />}
+      footer={<MainButton name="next" ready={matched.length === cards.length} onPress={onEnd} />}
     >
       <Guide mood={found ? 'happy' : 'calm'}>
-        <AppText>{t(line)}</AppText>
+        {/* His lines lie over one another, so that the bubble is always as high as the longest. */}
+        <View className="flex-row items-center" style={{ direction: 'ltr' }}>
+          {LINES.map((each) => (
+            <View
+              key={each}
+              aria-hidden={each !== line}
+              style={{ width: '100%', marginRight: '-100%', opacity: Number(each === line) }}
+            >
+              <AppText>{t(each)}</AppText>
+            </View>
+          ))}
+        </View>
       </Guide>
-      <View className="grow flex-row flex-wrap content-center gap-2">
-        {cards.map(({ word, picture }, card) => {
+      <View className="flex-row flex-wrap gap-2">
+        {cards.map(({ word, picture, pictureOnly }, card) => {
           const paired = matched.includes(card)
           const faceUp = paired || turned.includes(card)
           return (
@@ -62,16 +86,19 @@ export function MemoryGame({ items, onScore, onEnd }: GameProps): ReactNode {
               language={faceUp ? 'it' : undefined}
               description={paired ? t('games.pairFound') : undefined}
               tone={paired ? 'right' : faceUp ? 'plain' : 'violet'}
-              style={{ width: columnWidth(look, 2), minHeight: CARD_HEIGHT * look.textScale }}
+              style={{ width, height }}
               onPress={() => turn(card)}
             >
-              {faceUp && picture && <Picture picture={picture} size={sizes.picture.small * look.zoom} />}
-              {faceUp ? (
-                <ItalianText centered>{word}</ItalianText>
-              ) : (
-                <Icon name="paw" size="large" color="white" />
+              {faceUp && picture && (
+                <Picture picture={picture} size={pictureOnly ? height - spacing[4] : side} widest={room} />
               )}
-              {paired && <Mark state="right" />}
+              {faceUp && !pictureOnly && (
+                <ItalianText centered room={room}>
+                  {word}
+                </ItalianText>
+              )}
+              {!faceUp && <Icon name="paw" size="large" color="white" />}
+              {paired && <StateMark state="right" />}
             </Tappable>
           )
         })}

@@ -1,5 +1,4 @@
 import { Drawing } from '@/components/Drawing'
-import { motion } from '@lapis/theme'
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react'
 import puppets from '../../../assets/guide/puppets.json'
 import type { FigureProps } from './Figure'
@@ -18,19 +17,7 @@ export function Figure({ mood, size, act, onMoved }: FigureProps): ReactNode {
       ),
     )
     tracks[0]!.onfinish = () => moved()
-    let resume: ReturnType<typeof setTimeout> | undefined
-    // Each frame that the page draws paints him again if he has moved, so he holds still for the length of a tap.
-    const hold = (): void => {
-      tracks.forEach((track) => track.pause())
-      clearTimeout(resume)
-      resume = setTimeout(() => tracks.forEach((track) => track.play()), motion.normal)
-    }
-    addEventListener('pointerdown', hold)
-    return () => {
-      removeEventListener('pointerdown', hold)
-      clearTimeout(resume)
-      tracks.forEach((track) => track.cancel())
-    }
+    return () => tracks.forEach((track) => track.cancel())
   }, [mood, size, act])
   // Contained and outside any flex box, he is laid out alone on each frame, without the page.
   return (

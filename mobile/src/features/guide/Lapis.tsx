@@ -1,9 +1,10 @@
+import { Control } from '@/components/Control'
 import { View } from '@/components/primitives'
-import { useLagging } from '@/components/useLagging'
+import { afterPaint } from '@/services/afterPaint'
 import { useSettings } from '@/stores/settings'
 import { useVoice } from '@/stores/voice'
 import type { Mood } from '@lapis/rules'
-import { memo, useState, type ReactNode } from 'react'
+import { memo, useEffect, useState, type ReactNode } from 'react'
 import { Figure } from './Figure'
 
 interface Props {
@@ -17,7 +18,7 @@ const InMood = memo(function InMood({ mood, size }: Props): ReactNode {
   const [moved, setMoved] = useState(mood === 'calm')
   const act = moved ? (speaking ? 'talk' : null) : 'move'
   return (
-    <View testID={`mood-${mood}`} aria-hidden style={{ width: size, height: size, pointerEvents: 'none' }}>
+    <View testID={`mood-${mood}`} aria-hidden pointerEvents="none" style={{ width: size, height: size }}>
       <Figure mood={mood} size={size} act={animations ? act : null} onMoved={() => setMoved(true)} />
     </View>
   )
@@ -25,6 +26,21 @@ const InMood = memo(function InMood({ mood, size }: Props): ReactNode {
 
 /** He moves briefly when his mood changes, moves his mouth while he speaks, and otherwise keeps still. */
 export function Lapis({ mood, size }: Props): ReactNode {
-  const shown = useLagging(mood)
+  const [shown, setShown] = useState(mood)
+  // A new pose is costly to draw, so the words that answer a tap go first.
+  useEffect(() => afterPaint(() => setShown(mood)), [mood])
   return <InMood key={shown} mood={shown} size={size} />
+}
+
+export interface LapisTap {
+  label: string
+  onPress: () => void
+}
+
+export function LapisButton({ mood, size, ...tap }: Props & LapisTap): ReactNode {
+  return (
+    <Control testID="guide" className="rounded-lg" {...tap}>
+      <Lapis mood={mood} size={size} />
+    </Control>
+  )
 }

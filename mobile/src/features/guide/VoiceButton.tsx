@@ -1,6 +1,7 @@
 import { Button, IconButton } from '@/components/Button'
-import { plainText } from '@/i18n'
-import { hush, isOutdated, say, useVoice } from '@/stores/voice'
+import type { ViewStyle } from '@/components/primitiveProps'
+import { useTranslation } from '@/i18n'
+import { stopVoice, isOutdated, say, useVoice } from '@/stores/voice'
 import type { ReactNode } from 'react'
 
 interface Props {
@@ -9,6 +10,7 @@ interface Props {
   /** A wide button with its name on it. It stops only its own texts, where the small one stops any. */
   wide?: boolean
   onListen?: () => void
+  style?: ViewStyle
 }
 
 const LOOKS = {
@@ -17,23 +19,29 @@ const LOOKS = {
   muted: { icon: 'muted', label: 'voice.muted' },
 } as const
 
-export function VoiceButton({ texts, wide, onListen }: Props): ReactNode {
+export function VoiceButton({ texts, wide, onListen, style }: Props): ReactNode {
+  const { t } = useTranslation()
   const state = useVoice(({ saying, failed }) => {
     if (wide ? saying === texts.join() : saying !== null) return 'playing'
     return failed ? 'muted' : 'ready'
   })
   const onPress = (): void => {
     onListen?.()
-    if (state === 'playing' && !isOutdated()) hush()
+    if (state === 'playing' && !isOutdated()) stopVoice()
     else void say(texts)
   }
   const { icon, label } = LOOKS[state]
-  const Control = wide ? Button : IconButton
+  const Speaker = wide ? Button : IconButton
   const named =
-    wide && state === 'muted'
-      ? { label: plainText('voice.listen'), description: plainText(label) }
-      : { label: plainText(label) }
+    wide && state === 'muted' ? { label: t('voice.listen'), description: t(label) } : { label: t(label) }
   return (
-    <Control testID={wide ? 'listen' : 'speaker'} tone="brand" icon={icon} onPress={onPress} {...named} />
+    <Speaker
+      testID={wide ? 'listen' : 'speaker'}
+      tone="brand"
+      icon={icon}
+      onPress={onPress}
+      {...named}
+      {...(style && { style })}
+    />
   )
 }

@@ -2,8 +2,16 @@ import { useSettings } from '@/stores/settings'
 import { saySoon, type Effect } from '@/stores/voice'
 import { useEffect, useEffectEvent } from 'react'
 
-/** Each time `moment` changes: stops the voice, plays the effect, and says the texts if auto-read is on. */
-export function useAutoRead(moment: string, texts: string[], effect?: Effect): void {
-  const read = useEffectEvent(() => saySoon(useSettings.getState().autoRead ? texts : [], effect))
-  useEffect(() => read(), [moment])
+interface Options {
+  effect?: Effect
+  /** What is said when auto-read is off. */
+  anyway?: () => string[]
+}
+
+/** Each time `cue` changes: stops the voice, plays the effect, and says the texts if auto-read is on. */
+export function useAutoRead(cue: string, texts: string[], { effect, anyway }: Options = {}): void {
+  const read = useEffectEvent(() =>
+    saySoon(useSettings.getState().autoRead ? texts : (anyway?.() ?? []), effect),
+  )
+  useEffect(() => read(), [cue])
 }

@@ -5,24 +5,24 @@ import { ProgressBar } from '@/components/Meters'
 import { Picture } from '@/components/Picture'
 import { View } from '@/components/primitives'
 import { Tappable } from '@/components/Tappable'
-import { gradePicture, TOPICS } from '@/content/catalog'
+import { gradePicture } from '@/content/catalog'
+import { useTranslation } from '@/i18n'
+import { useCompletion } from '@/stores/useCompletion'
 import type { Grade } from '@lapis/curriculum'
-import { completion, topicsOfGrade, type TopicProgress } from '@lapis/rules'
 import { sizes } from '@lapis/theme'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
-export function GradeCard({ grade, progress }: { grade: Grade; progress: TopicProgress[] }): ReactNode {
+export function GradeCard({ grade }: { grade: Grade }): ReactNode {
   const { t } = useTranslation()
   const { zoom } = useAppearance()
-  const share = completion(progress, topicsOfGrade(TOPICS, grade))
+  const shares = useCompletion(grade)
   const title = t('common.grade', { grade })
   return (
     <Tappable
       testID={`grade-${grade}`}
       label={title}
-      description={t('progress.completed', { percent: Math.round(share * 100) })}
+      description={t('progress.completed', { percent: Math.round(shares.share * 100) })}
       radius="lg"
       className="flex-row gap-3 p-3"
       onPress={() => router.navigate(`/grade/${grade}`)}
@@ -32,7 +32,7 @@ export function GradeCard({ grade, progress }: { grade: Grade; progress: TopicPr
         <AppText size="label" heavy>
           {title}
         </AppText>
-        <ProgressBar share={share} />
+        <ProgressBar {...shares} />
       </View>
       <Icon name="forward" color="outline" />
     </Tappable>

@@ -1,23 +1,25 @@
 import { AppText, Heading } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
 import { View } from '@/components/primitives'
+import { SavingLine } from '@/components/SavingLine'
 import { Screen } from '@/components/Screen'
 import { Avatar } from '@/features/profiles/Avatar'
 import { FirstLaunch } from '@/features/profiles/FirstLaunch'
+import { UnreadNotice } from '@/features/profiles/UnreadNotice'
 import { MissionCard } from '@/features/rewards/MissionCard'
-import { SettingsButton } from '@/features/settings/SettingsButton'
-import { useLearner, useProfile } from '@/stores/saved'
+import { SettingsButton } from '@/components/SettingsButton'
+import { useTranslation } from '@/i18n'
+import { useProfile } from '@/stores/saved'
 import { GRADES } from '@lapis/curriculum'
+import type { Profile } from '@lapis/rules'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { GradeCard } from './GradeCard'
+import { useHomeButtons } from './useHomeButtons'
 import { Welcome } from './Welcome'
 
-export function HomeScreen(): ReactNode {
+function Home({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation()
-  const profile = useProfile()
-  const progress = useLearner('progress')
-  if (!profile) return <FirstLaunch />
+  const { step, pinned, loose } = useHomeButtons()
   const counters = (
     <>
       <Avatar profile={profile} />
@@ -37,13 +39,21 @@ export function HomeScreen(): ReactNode {
     </>
   )
   return (
-    <Screen cue header={counters}>
-      <Welcome profile={profile} />
+    <Screen header={counters} footer={pinned}>
+      <UnreadNotice />
+      <Welcome profile={profile} step={step} />
+      {loose}
       <MissionCard />
       <Heading>{t('home.grades')}</Heading>
       {GRADES.map((grade) => (
-        <GradeCard key={grade} grade={grade} progress={progress} />
+        <GradeCard key={grade} grade={grade} />
       ))}
+      <SavingLine />
     </Screen>
   )
+}
+
+export function HomeScreen(): ReactNode {
+  const profile = useProfile()
+  return profile ? <Home profile={profile} /> : <FirstLaunch />
 }

@@ -7,38 +7,40 @@ import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
 import type { ScrollHandle } from '@/components/Scroll'
 import { Tappable } from '@/components/Tappable'
+import { useTranslation } from '@/i18n'
 import { newId } from '@/services/identity'
 import { dispatch, dispatchForLearner, useSaved } from '@/stores/saved'
 import { checkName, MAX_PROFILES, type Profile, type ProfileFields } from '@lapis/rules'
 import { avatarColors, sizes, spacing } from '@lapis/theme'
 import { useRef, useState, type ComponentProps, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { Avatar } from './Avatar'
 
 interface Props extends Partial<ComponentProps<typeof Screen>> {
   /** The profile to edit. Without one the form creates a profile. */
   profile?: Profile
   onSaved?: () => void
+  /** Follows the fields. */
+  note?: ReactNode
 }
 
-export function ProfileForm({ profile, onSaved, children, ...screen }: Props): ReactNode {
+export function ProfileForm({ profile, onSaved, note, children, ...screen }: Props): ReactNode {
   const { t } = useTranslation()
   const { width } = useAppearance()
   const scroll = useRef<ScrollHandle>(null)
   const count = useSaved(({ saved }) => saved.profiles.length)
   const [id] = useState(() => profile?.id ?? newId())
-  const [problem, setProblem] = useState<string>()
+  const [refused, setRefused] = useState(false)
   const [fields, setFields] = useState<ProfileFields>({
     name: profile?.name ?? '',
     avatarColor: profile?.avatarColor ?? count % avatarColors.length,
     startGrade: profile?.startGrade ?? 1,
   })
   const change = (changes: Partial<ProfileFields>): void => setFields({ ...fields, ...changes })
+  const checked = !profile && count >= MAX_PROFILES ? { problem: 'full' as const } : checkName(fields.name)
   const save = (): void => {
-    const checked = !profile && count >= MAX_PROFILES ? { problem: 'full' } : checkName(fields.name)
     if ('problem' in checked) {
       scroll.current?.scrollTo(0)
-      return setProblem(t(`profile.${checked.problem}`))
+      return setRefused(true)
     }
     dispatch({
       type: profile ? 'profileEdited' : 'profileCreated',
@@ -59,12 +61,12 @@ export function ProfileForm({ profile, onSaved, children, ...screen }: Props): R
     />
   )
   return (
-    <Screen cue scrollRef={scroll} footer={submit} {...screen}>
+    <Screen scrollRef={scroll} footer={submit} {...screen}>
       {children}
       <Field
         testID="profile-name"
         label={t('profile.name')}
-        problem={problem}
+        problem={refused && 'problem' in checked ? t(`profile.${checked.problem}`) : undefined}
         value={fields.name}
         autoCapitalize="words"
         onChangeText={(name) => change({ name })}
@@ -102,6 +104,7 @@ export function ProfileForm({ profile, onSaved, children, ...screen }: Props): R
           })}
         </View>
       </View>
+      {note}
     </Screen>
   )
 }

@@ -1,23 +1,21 @@
 import { isCramped, useAppearance } from '@/components/appearance'
-import { AppText } from '@/components/AppText'
 import { Button, IconButton } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Dialog, Erase } from '@/components/Dialog'
 import { Problem } from '@/components/Field'
 import { View } from '@/components/primitives'
 import { Tappable } from '@/components/Tappable'
-import { goHome } from '@/features/shell/GoHome'
+import { goHome } from '@/components/GoHome'
+import { useTranslation } from '@/i18n'
 import { dispatch, useProfileId, useSaved } from '@/stores/saved'
-import { changeSettings } from '@/stores/settings'
 import { MAX_PROFILES, type Profile } from '@lapis/rules'
-import { sizes } from '@lapis/theme'
 import { useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { Avatar } from './Avatar'
+import { ChildLabel } from './ChildLabel'
 
 export function ProfileList({ onEdit }: { onEdit: (profile?: Profile) => void }): ReactNode {
   const { t } = useTranslation()
-  const look = useAppearance()
+  // With large text, Edit and Delete go below the name.
+  const stacked = isCramped(useAppearance())
   const profiles = useSaved(({ saved }) => saved.profiles)
   const activeId = useProfileId()
   // The long-press menu and the confirmation are one dialog, as iOS can't swap one modal for another at once.
@@ -36,26 +34,20 @@ export function ProfileList({ onEdit }: { onEdit: (profile?: Profile) => void })
         const { id, name } = profile
         const active = id === activeId
         return (
-          <View key={id} className="flex-row flex-wrap items-center justify-end gap-1">
+          <View key={id} className={stacked ? 'gap-1' : 'flex-row items-center gap-1'}>
             <Tappable
               testID={`profile-row-${index}`}
               label={t('profile.use', { name })}
               chosen={active}
               tone={active ? 'chosen' : 'plain'}
-              className="flex-row gap-2 px-2 py-1"
-              style={{ flex: 1, minWidth: isCramped(look) ? '100%' : '55%' }}
-              onPress={() => changeSettings({ activeProfileId: id })}
+              className="px-2 py-1"
+              style={stacked ? undefined : { flex: 1 }}
+              onPress={() => dispatch({ type: 'settingsChanged', changes: { activeProfileId: id } })}
               onLongPress={() => setAsked({ profile, deleting: false })}
             >
-              <Avatar profile={profile} size={sizes.picture.small} />
-              <View className="shrink grow items-start">
-                <AppText heavy>{name}</AppText>
-                <AppText size="caption" color="muted">
-                  {t('common.points', { count: profile.points }) + (active ? ` · ${t('profile.inUse')}` : '')}
-                </AppText>
-              </View>
+              <ChildLabel profile={profile} note={active ? t('profile.inUse') : undefined} />
             </Tappable>
-            <View className="flex-row gap-1">
+            <View className="flex-row justify-end gap-1">
               <IconButton
                 testID={`profile-edit-${index}`}
                 icon="edit"
@@ -78,7 +70,11 @@ export function ProfileList({ onEdit }: { onEdit: (profile?: Profile) => void })
         label={t('profile.add')}
         onPress={() => (full ? setRefused(true) : onEdit())}
       />
-      {full && refused && <Problem>{t('profile.full')}</Problem>}
+      {refused && (
+        <Dialog title={t('profile.add')} onClose={() => setRefused(false)}>
+          <Problem>{t('profile.full')}</Problem>
+        </Dialog>
+      )}
       {asked && (
         <Dialog
           title={
@@ -86,6 +82,7 @@ export function ProfileList({ onEdit }: { onEdit: (profile?: Profile) => void })
           }
           onClose={() => setAsked(undefined)}
         >
+          <ChildLabel testID="dialog-child" profile={asked.profile} />
           {asked.deleting ? (
             <Erase
               warning={t('profile.deleteWarning')}

@@ -4,11 +4,11 @@ import { Icon } from '@/components/Icon'
 import type { IconName } from '@/components/icons'
 import { ProgressBar } from '@/components/Meters'
 import { View } from '@/components/primitives'
-import { localDate } from '@/services/clock'
+import { useTranslation } from '@/i18n'
 import { dispatchForLearner, useLearner } from '@/stores/saved'
 import { missionsOn, type Mission } from '@lapis/rules'
 import { useEffect, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { useToday } from '@/stores/useToday'
 
 const ICONS: Record<Mission['kind'], IconName> = {
   sessions: 'mission',
@@ -19,9 +19,8 @@ const ICONS: Record<Mission['kind'], IconName> = {
 
 export function MissionCard(): ReactNode {
   const { t } = useTranslation()
-  const today = localDate(new Date())
+  const today = useToday()
   const missions = missionsOn(useLearner('missions'), today)
-  // Midnight can pass while the app is open.
   useEffect(() => dispatchForLearner({ type: 'dayOpened' }), [today])
   return (
     <Card testID="missions" title={t('rewards.missions')}>

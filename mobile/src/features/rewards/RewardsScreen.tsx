@@ -5,10 +5,10 @@ import type { IconName } from '@/components/icons'
 import { ProgressBar } from '@/components/Meters'
 import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
+import { useTranslation } from '@/i18n'
 import { useLearner, useProfile } from '@/stores/saved'
 import { BADGE_CODES, POINTS_PER_LEVEL, type Badge } from '@lapis/rules'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { MissionCard } from './MissionCard'
 
 const BADGE_ICONS: Record<Badge['code'], IconName> = {
@@ -26,7 +26,7 @@ export function RewardsScreen(): ReactNode {
   const badges = useLearner('badges')
   const intoLevel = points % POINTS_PER_LEVEL
   return (
-    <Screen cue title={t('tabs.rewards')}>
+    <Screen title={t('tabs.rewards')}>
       <Card title={t('rewards.playerLevel', { level: playerLevel })}>
         <View className="flex-row items-center gap-2">
           <Icon name="points" size="large" color="sky-deep" />

@@ -1,32 +1,24 @@
-import { useAppearance } from '@/components/appearance'
-import type { ScrollHandle } from '@/components/Scroll'
-import { useAutoRead } from '@/features/guide/useAutoRead'
-import { VoiceButton } from '@/features/guide/VoiceButton'
+import { lessonOf } from '@/content/chunks'
+import { useTranslation } from '@/i18n'
 import { dispatchForLearner, useLearner } from '@/stores/saved'
-import { useSettings } from '@/stores/settings'
-import { say } from '@/stores/voice'
-import { spokenOptions, type Item } from '@lapis/curriculum'
+import type { Item, ItemType } from '@lapis/curriculum'
 import {
+  canCheck,
   currentOutcome,
   guideInSession,
-  isComplete,
-  play,
+  showsClueMarks,
   triedOptions,
   type Move,
   type Session,
 } from '@lapis/rules'
-import { spacing } from '@lapis/theme'
-import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react'
-import { Bubble } from './Bubble'
-import { Frame } from './Frame'
-import type { Board } from './items/board'
-import { Drags } from './items/Draggable'
-import { MainButton, type MainAction } from './MainButton'
-import { demoScript, scriptFor } from './script'
-import { Stage } from './Stage'
-import { TopBar } from './TopBar'
+import { useMemo, useState, type ReactNode } from 'react'
+import type { BarAction } from './frame/TopBar'
+import { lessonScene } from './lesson/lessonScene'
+import { Player } from './Player'
+import type { Scene } from './scene'
+import { SchemaSheet } from './SchemaSheet'
+import { demoScript, itemScript } from './script'
 import { useDemo } from './useDemo'
-import { zonesFor } from './zones'
 
 interface Props {
   session: Session
@@ -36,82 +28,129 @@ interface Props {
   onLeave: () => void
 }
 
-/** Plays every item: sessions, reviews, the final and the games made of items. */
+const markDemoSeen = (itemType: ItemType): void => dispatchForLearner({ type: 'demoSeen', itemType })
+
+/** Plays every item, with its lesson and its demonstration: in sessions, reviews, the final and games. */
 export function Exercise({ session, item, justResumed = false, onMove, onLeave }: Props): ReactNode {
-  const look = useAppearance()
-  const zones = useMemo(() => zonesFor(look), [look])
-  const scroll = useRef<ScrollHandle>(null)
-  const listenedTo = useRef<string>(null)
-  const [watchingAgain, setWatchingAgain] = useState(false)
-  const watchAgain = useCallback(() => setWatchingAgain(true), [])
-  const demoSeen = useLearner('demos').includes(item.type)
+  const { t } = useTranslation()
+  const { index, dealt, lessonAt, triesOnCurrent: tries } = session
+  const lesson = lessonOf(item)
+  const [aside, setAside] = useState<'schema' | 'demo' | null>(null)
   const ended = currentOutcome(session) !== undefined
-  const demo = useDemo(watchingAgain || !(demoSeen || ended) ? item.type : null)
+  const demoDue = !useLearner('demos').includes(item.type) && !ended
+  const inLesson = lesson !== undefined && lessonAt !== null
+  const demo = useDemo(!inLesson && (aside === 'demo' || demoDue) ? item.type : null)
+  const cue = `${item.id} ${tries} ${session.help}`
+  const [firstCue] = useState(cue)
 
-  const guide = guideInSession(session, item, justResumed)
-  const script = demo ? demoScript(item.type) : scriptFor(guide, item)
-  const action: MainAction = demo ? 'skipDemo' : ended ? 'next' : 'check'
-  const moment = `${item.id} ${session.triesOnCurrent} ${action}`
-  useAutoRead(moment, script.news, !demo && guide.phase === 'right' ? 'right' : undefined)
-  useEffect(() => scroll.current?.scrollTo(0), [moment])
-
-  const voice = (texts: string[]): void => {
-    if (listenedTo.current === item.id || useSettings.getState().autoRead) void say(texts)
-  }
-  const askHint = (): void => {
-    if (action !== 'check') return voice(script.news)
-    onMove({ type: 'hint' })
-    voice(scriptFor(guideInSession(play(session, item, { type: 'hint' }), item, false), item).news)
-  }
-  const pressMain = (): void => {
-    if (action !== 'skipDemo') return onMove({ type: action })
-    setWatchingAgain(false)
-    dispatchForLearner({ type: 'demoSeen', itemType: item.type })
-  }
-  const { placed, held, dealt, index } = session
-  const board: Board = {
-    ...(demo ?? {
-      item,
-      order: dealt[index]!.order,
-      placed,
-      held,
-      tried: triedOptions(session, item),
-      ended,
-    }),
-    room: zones,
-    send: onMove,
-    voice: (text) => [...spokenOptions(item), ...(item.groups ?? [])].includes(text) && voice([text]),
+  const openSchema = useMemo(
+    () => ({ icon: 'schema', label: t('schema.title'), onPress: () => setAside('schema') }) as const,
+    [t, setAside],
+  )
+  const openLesson = {
+    icon: 'lesson',
+    label: t('lesson.title'),
+    onPress: () => {
+      setAside(null)
+      onMove({ type: 'lesson', at: 0 })
+    },
+  } as const
+  const frame = {
+    aside: { testID: 'schema-open', ...openSchema },
+    dots: {
+      label: t('home.place', { number: index + 1, total: dealt.length }),
+      index,
+      done: session.outcomes.length,
+      total: dealt.length,
+    },
   }
 
+  const currentScene = (): Scene => {
+    if (inLesson) {
+      const close = (finished: boolean): void => {
+        // The child's own step has shown how its type is played.
+        if (finished) markDemoSeen(lesson.practice.item.type)
+        onMove({ type: 'lesson', at: null })
+      }
+      return lessonScene(t, lesson, lessonAt, (at) => onMove({ type: 'lesson', at }), close)
+    }
+    if (demo) {
+      const finish = (): void => {
+        setAside(null)
+        markDemoSeen(item.type)
+      }
+      const main = { name: 'skipDemo', ready: true, onPress: finish } as const
+      return {
+        ...frame,
+        testID: 'demo',
+        cue: `demo ${item.type}`,
+        script: demoScript(item.type),
+        stage: demo,
+        main,
+      }
+    }
+    const guide = guideInSession(session, item, justResumed)
+    const script = itemScript(guide, item)
+    const action = ended ? 'next' : 'check'
+    return {
+      ...frame,
+      testID: `item-${item.id}`,
+      cue,
+      asked: session.help !== null,
+      // A child who comes back to a hint needs the question again too.
+      script: cue === firstCue ? { ...script, autoRead: script.onRequest } : script,
+      ...(guide.phase === 'offering' && {
+        offers: [
+          { testID: 'offer-schema', ...openSchema },
+          { testID: 'offer-lesson', ...openLesson },
+        ],
+      }),
+      stage: {
+        mode: 'item',
+        item,
+        order: dealt[index]!.order,
+        placed: session.placed,
+        selected: session.selected,
+        tried: triedOptions(session, item),
+        tries,
+        ended,
+        clueMarked: showsClueMarks(session),
+        send: onMove,
+      },
+      main: {
+        name: action,
+        ready: ended || canCheck(session, item),
+        onPress: () => onMove({ type: action }),
+      },
+      onTapLapis: ended ? undefined : () => onMove({ type: 'hint' }),
+    }
+  }
+
+  const inGame = session.kind === 'game'
+  const leave: BarAction = {
+    testID: 'pause',
+    icon: inGame ? 'back' : 'pause',
+    label: t(inGame ? 'session.leave' : 'session.pause'),
+    onPress: onLeave,
+  }
   return (
-    <Frame
-      zones={zones}
-      scrollRef={scroll}
-      bar={
-        <TopBar
-          inGame={session.kind === 'game'}
-          index={index}
-          done={session.outcomes.length}
-          total={dealt.length}
-          onLeave={onLeave}
-          onWatch={watchAgain}
+    <>
+      <Player scene={currentScene()} leave={leave} />
+      {aside === 'schema' && lesson && (
+        <SchemaSheet
+          lesson={lesson}
+          actions={[
+            { testID: 'lesson-again', ...openLesson },
+            {
+              testID: 'demo-again',
+              icon: 'watch',
+              label: t('session.showDemo'),
+              onPress: () => setAside('demo'),
+            },
+          ]}
+          onClose={() => setAside(null)}
         />
-      }
-      speaker={<VoiceButton texts={script.all} onListen={() => (listenedTo.current = item.id)} />}
-      bubble={<Bubble script={script} height={zones.instruction - spacing[1]} onAskHint={askHint} />}
-      stage={
-        <Drags board={board}>
-          <Stage board={board} moment={moment} />
-        </Drags>
-      }
-      button={
-        <MainButton
-          action={action}
-          ready={action !== 'check' || isComplete(item, placed)}
-          moment={moment}
-          onPress={pressMain}
-        />
-      }
-    />
+      )}
+    </>
   )
 }

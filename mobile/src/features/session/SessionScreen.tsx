@@ -1,13 +1,15 @@
-import { usePacks, type Pack } from '@/content/packs'
-import { AssessmentResult } from '@/features/assessment/AssessmentResult'
-import { GoHome, goHome } from '@/features/shell/GoHome'
+import { findTopic } from '@/content/catalog'
+import { useChunks, type Chunk } from '@/content/chunks'
+import { AssessmentResult } from '@/features/result/AssessmentResult'
+import { GoHome, goHome } from '@/components/GoHome'
 import { dispatch, useLearner } from '@/stores/saved'
 import type { Item } from '@lapis/curriculum'
-import { itemsOfSession, type Session } from '@lapis/rules'
+import { itemsOfSession, topicsOfSession, type Session } from '@lapis/rules'
 import { useEffect, useState, type ReactNode } from 'react'
 import { Exercise } from './Exercise'
-import { usePausedHere } from './pause'
-import { TopicResult } from './TopicResult'
+import { usePausedHere } from '@/features/launch/pause'
+import { TopicResult } from '@/features/result/TopicResult'
+import { WarmupResult } from '@/features/result/WarmupResult'
 
 function Playing({ session, items }: { session: Session; items: Item[] }): ReactNode {
   const { id: sessionId, profileId, index } = session
@@ -32,22 +34,32 @@ function Playing({ session, items }: { session: Session; items: Item[] }): React
   )
 }
 
-function Checked({ session, packs }: { session: Session; packs: Pack[] }): ReactNode {
+function Checked({ session, chunks }: { session: Session; chunks: Chunk[] }): ReactNode {
   const [items] = useState(() =>
     itemsOfSession(
       session,
-      packs.flatMap((pack) => pack.items),
+      chunks.flatMap((chunk) => chunk.items),
     ),
   )
   if (!items) return <GoHome />
   if (session.status !== 'done') return <Playing session={session} items={items} />
-  return session.kind === 'topic' ? <TopicResult session={session} /> : <AssessmentResult session={session} />
+  switch (session.kind) {
+    case 'topic':
+      return <TopicResult session={session} />
+    case 'review':
+    case 'final':
+      return <AssessmentResult session={session} />
+    case 'warmup':
+      return <WarmupResult session={session} />
+    case 'game':
+      return <GoHome />
+  }
 }
 
 /** The saved session, and its result once it is done. */
 export function SessionScreen(): ReactNode {
   const session = useLearner('session')
-  const packs = usePacks(session?.dealt.map(({ topicId }) => topicId) ?? [])
-  if (!session) return <GoHome />
-  return packs && <Checked key={session.id} session={session} packs={packs} />
+  const chunks = useChunks(session ? topicsOfSession(session) : [])
+  if (!session || !topicsOfSession(session).every(findTopic)) return <GoHome />
+  return chunks && <Checked key={session.id} session={session} chunks={chunks} />
 }

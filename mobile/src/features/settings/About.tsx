@@ -1,7 +1,7 @@
 import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
+import { useTranslation } from '@/i18n'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
 const CREDITS = [
   'Nunito: The Nunito Project Authors, SIL OFL 1.1',

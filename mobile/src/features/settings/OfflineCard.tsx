@@ -1,27 +1,50 @@
 import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { ProgressBar } from '@/components/Meters'
-import { useOfflineShare } from '@/services/offlineShare'
+import { useTranslation } from '@/i18n'
+import { saveTheRest } from '@/services/offline'
+import { useOfflineStatus } from '@/services/offlineStatus'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+
+function Status(): ReactNode {
+  const { t } = useTranslation()
+  const status = useOfflineStatus()
+  switch (status.stage) {
+    case 'checking':
+    case 'unavailable':
+      return <AppText testID="offline-unavailable">{t('settings.offlineUnavailable')}</AppText>
+    case 'saving':
+      return (
+        <>
+          <AppText testID="offline-fetching">
+            {t('settings.offlineFetching', { percent: status.percent })}
+          </AppText>
+          <ProgressBar share={status.percent / 100} />
+        </>
+      )
+    case 'waiting':
+      return (
+        <>
+          <AppText testID="offline-waiting">{t('home.savedInPart', { percent: status.percent })}</AppText>
+          <Button
+            testID="offline-rest"
+            icon="down"
+            label={t('settings.offlineRest', { megabytes: status.megabytesLeft })}
+            onPress={saveTheRest}
+          />
+        </>
+      )
+    case 'complete':
+      return <AppText testID="offline-ready">{t('settings.offlineReady')}</AppText>
+  }
+}
 
 export function OfflineCard(): ReactNode {
   const { t } = useTranslation()
-  const { share } = useOfflineShare()
   return (
     <Card testID="offline" title={t('settings.offline')}>
-      {share === null ? (
-        <AppText testID="offline-unavailable">{t('settings.offlineUnavailable')}</AppText>
-      ) : share < 1 ? (
-        <>
-          <AppText testID="offline-fetching">
-            {t('settings.offlineFetching', { percent: Math.floor(share * 100) })}
-          </AppText>
-          <ProgressBar share={share} />
-        </>
-      ) : (
-        <AppText testID="offline-ready">{t('settings.offlineReady')}</AppText>
-      )}
+      <Status />
     </Card>
   )
 }

@@ -4,11 +4,11 @@ import { Choices } from '@/components/Choices'
 import { Icon } from '@/components/Icon'
 import { View } from '@/components/primitives'
 import { Tappable } from '@/components/Tappable'
+import { useTranslation } from '@/i18n'
 import { LANGUAGES } from '@/i18n/languages'
 import { changeSettings, useSettings } from '@/stores/settings'
-import { FONTS, TEXT_SCALES } from '@lapis/rules'
+import { FONTS, TEXT_SCALES, VOICE_SPEEDS } from '@lapis/rules'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 
 function Toggle({ setting }: { setting: 'animations' | 'sounds' | 'autoRead' }): ReactNode {
   const { t } = useTranslation()
@@ -75,6 +75,18 @@ export function Preferences(): ReactNode {
           }))}
           value={settings.textScale}
           onChoose={(textScale) => changeSettings({ textScale })}
+        />
+      </Card>
+      <Card title={t('settings.voiceSpeed')}>
+        <Choices
+          label={t('settings.voiceSpeed')}
+          choices={VOICE_SPEEDS.map((value) => ({
+            value,
+            text: t(`settings.voiceSpeed.${value}`),
+            testID: `voice-speed-${value}`,
+          }))}
+          value={settings.voiceSpeed}
+          onChoose={(voiceSpeed) => changeSettings({ voiceSpeed })}
         />
       </Card>
       <Card title={t('settings.comfort')}>

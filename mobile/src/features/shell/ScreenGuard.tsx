@@ -1,42 +1,39 @@
 import { View } from '@/components/primitives'
 import { useProfileId } from '@/stores/saved'
-import { hush } from '@/stores/voice'
-import { Navigator } from 'expo-router'
-import { useLayoutEffect, type ReactNode } from 'react'
+import { stopVoice } from '@/stores/voice'
+import { useIsFocused } from 'expo-router'
+import { useNavigationState } from 'expo-router/react-navigation'
+import { useEffect, useLayoutEffect, type ReactNode } from 'react'
 import { CrashBoundary } from './CrashBoundary'
-import { GoHome } from './GoHome'
 
 const OPEN_WITHOUT_PROFILE = ['index', 'settings']
+/** This tab is silent, and stays under a preview so that Back finds its list where it was. */
+const KEPT_WHILE_COVERED = ['worksheets']
 
 interface Props {
   route: { name: string }
+  /** The way Home, which differs between the stack and the tabs. */
+  goHome: () => void
   children: ReactNode
 }
 
-function Guarded({ route, children }: Props): ReactNode {
+function FrontScreen({ route, goHome, children }: Props): ReactNode {
   const allowed = useProfileId() !== undefined || OPEN_WITHOUT_PROFILE.includes(route.name)
-  useLayoutEffect(hush, [])
+  useLayoutEffect(stopVoice, [])
+  useEffect(() => {
+    if (!allowed) goHome()
+  }, [allowed, goHome])
   return (
     <View role="main" className="flex-1 bg-ground">
-      <CrashBoundary>{allowed ? children : <GoHome />}</CrashBoundary>
+      <CrashBoundary goHome={goHome}>{allowed && children}</CrashBoundary>
     </View>
   )
 }
 
-/** Wraps every screen. The tabs wrap their own. */
+/** Wraps every screen. One that is not in front is unmounted, so it can't speak, play or keep the gate open. */
 export function ScreenGuard(props: Props): ReactNode {
-  return props.route.name === '(tabs)' ? props.children : <Guarded {...props} />
-}
-
-/** The current screen of a navigator that has no views of its own. */
-export function FrontScreen(): ReactNode {
-  const { state, NavigationContent } = Navigator.useContext()
-  const route = state.routes[state.index]!
-  return (
-    <NavigationContent>
-      <ScreenGuard key={route.key} route={route}>
-        <Navigator.Slot />
-      </ScreenGuard>
-    </NavigationContent>
-  )
+  const inFront = useIsFocused()
+  const covered =
+    useNavigationState(({ routes, index }) => routes[index]?.name === props.route.name) && !inFront
+  return (inFront || (covered && KEPT_WHILE_COVERED.includes(props.route.name))) && <FrontScreen {...props} />
 }

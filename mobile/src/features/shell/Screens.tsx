@@ -1,18 +1,16 @@
+import { goHome } from '@/components/GoHome'
 import { useSettings } from '@/stores/settings'
 import { colors } from '@lapis/theme'
-import { Stack, useIsFocused } from 'expo-router'
-import type { ComponentProps, ReactNode } from 'react'
+import { Stack } from 'expo-router'
+import type { ReactNode } from 'react'
 import { ScreenGuard } from './ScreenGuard'
-
-/** A screen that was left is unmounted, so it can't speak, slow a tap down or keep the gate open. */
-function WhileInFront(screen: ComponentProps<typeof ScreenGuard>): ReactNode {
-  return useIsFocused() && <ScreenGuard {...screen} />
-}
+import { stackLayout } from './stackLayout'
 
 export function Screens(): ReactNode {
   const animations = useSettings((settings) => settings.animations)
   return (
     <Stack
+      layout={stackLayout}
       screenOptions={{
         headerShown: false,
         // On iOS a swipe anywhere would go back, and a dragged card is such a swipe.
@@ -20,7 +18,16 @@ export function Screens(): ReactNode {
         animation: animations ? 'fade' : 'none',
         contentStyle: { backgroundColor: colors.ground },
       }}
-      screenLayout={(screen) => <WhileInFront {...screen} />}
+      // The tabs guard their own screens, and stay mounted to remember which one was open.
+      screenLayout={({ route, children }) =>
+        route.name === '(tabs)' ? (
+          children
+        ) : (
+          <ScreenGuard route={route} goHome={goHome}>
+            {children}
+          </ScreenGuard>
+        )
+      }
     />
   )
 }

@@ -1,30 +1,32 @@
 import { useAppearance, textWidth } from '@/components/appearance'
 import { AppText } from '@/components/AppText'
+import { Control } from '@/components/Control'
 import { Icon } from '@/components/Icon'
-import { Pressable, View } from '@/components/primitives'
+import { View } from '@/components/primitives'
 import { Column } from '@/components/Scroll'
-import { chosenState } from '@/services/access'
+import { useTranslation } from '@/i18n'
+import { chosenState } from '@/services/accessibility'
 import { useProfileId } from '@/stores/saved'
 import { sizes, spacing } from '@lapis/theme'
-import { Navigator, router, TabRouter } from 'expo-router'
+import { router, useIsFocused } from 'expo-router'
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { FrontScreen } from './ScreenGuard'
+import { ScreenGuard } from './ScreenGuard'
 
 const TABS = [
-  { name: 'index', href: '/', label: 'tabs.learn', icon: 'learn' },
-  { name: 'games', href: '/games', label: 'tabs.games', icon: 'games' },
-  { name: 'rewards', href: '/rewards', label: 'tabs.rewards', icon: 'trophy' },
-  { name: 'worksheets', href: '/worksheets', label: 'tabs.worksheets', icon: 'worksheet' },
+  { name: 'index', label: 'tabs.learn', icon: 'learn' },
+  { name: 'games', label: 'tabs.games', icon: 'games' },
+  { name: 'rewards', label: 'tabs.rewards', icon: 'trophy' },
+  { name: 'worksheets', label: 'tabs.worksheets', icon: 'worksheet' },
 ] as const
 
-function TabBar(): ReactNode {
+function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation()
   const look = useAppearance()
-  const { state } = Navigator.useContext()
   const current = state.routes[state.index]?.name
   const hasProfile = useProfileId() !== undefined
-  if (!hasProfile) return null
+  const inFront = useIsFocused()
+  if (!hasProfile || !inFront) return null
   // Names too wide for the bar are left to the icons and to each screen's own title.
   const named =
     TABS.reduce(
@@ -35,18 +37,17 @@ function TabBar(): ReactNode {
   return (
     <View role="navigation" className="border-t-2 border-line bg-white py-1">
       <Column className="flex-row">
-        {TABS.map(({ name, href, label, icon }) => {
+        {TABS.map(({ name, label, icon }) => {
           const active = name === current
           const color = active ? 'green-deep' : 'muted'
           return (
-            <Pressable
+            <Control
               key={name}
               testID={`tab-${name}`}
-              role="button"
-              aria-label={t(label)}
+              label={t(label)}
               {...chosenState(active)}
               className="min-h-12 grow items-center justify-center rounded-md active:bg-green-soft"
-              onPress={() => router.navigate(href)}
+              onPress={() => navigation.navigate(name)}
             >
               <View className={`rounded-md px-4 py-2 ${active ? 'bg-green-soft' : ''}`}>
                 <Icon name={icon} color={color} />
@@ -56,7 +57,7 @@ function TabBar(): ReactNode {
                   {t(label)}
                 </AppText>
               )}
-            </Pressable>
+            </Control>
           )
         })}
       </Column>
@@ -64,25 +65,22 @@ function TabBar(): ReactNode {
   )
 }
 
-/** Going back to a tab from another tab is a jump to it. */
-const tabRouter: typeof TabRouter = (options) => {
-  const tabs = TabRouter(options)
-  return {
-    ...tabs,
-    getStateForAction: (state, action, config) =>
-      tabs.getStateForAction(
-        state,
-        (action.type as string) === 'POP_TO' ? ({ ...action, type: 'JUMP_TO' } as typeof action) : action,
-        config,
-      ),
-  }
-}
+const openHomeTab = (): void => router.navigate('/')
 
 export function TabsLayout(): ReactNode {
   return (
-    <Navigator router={tabRouter} initialRouteName="index">
-      <FrontScreen />
-      <TabBar />
-    </Navigator>
+    <Tabs
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ route, children }) => (
+        <ScreenGuard route={route} goHome={openHomeTab}>
+          {children}
+        </ScreenGuard>
+      )}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
   )
 }

@@ -1,11 +1,12 @@
 import { AppearanceContext, type Appearance } from '@/components/appearance'
-import { View } from '@/components/primitives'
+import { guardEveryControl } from '@/components/doubleTapGuard'
+import { TouchRoot, View } from '@/components/primitives'
+import { useTranslation } from '@/i18n'
 import { directionOf } from '@/i18n/languages'
-import { inLanguage } from '@/services/access'
+import { inLanguage } from '@/services/accessibility'
 import { useSettings } from '@/stores/settings'
-import { sizes, spacing } from '@lapis/theme'
-import { useMemo, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { LARGEST_TEXT_SCALE, sizes, spacing } from '@lapis/theme'
+import { useEffect, useMemo, type ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -13,7 +14,7 @@ const TABLET = { width: 700, height: 768, zoom: 1.2 }
 
 /** Keeps the app inside the safe area, and tells every part how large to draw and in which direction. */
 export function Themed({ children }: { children: ReactNode }): ReactNode {
-  const { language } = useTranslation().i18n
+  const { language } = useTranslation()
   const font = useSettings((settings) => settings.font)
   const textScale = useSettings((settings) => settings.textScale)
   const screen = useWindowDimensions()
@@ -25,15 +26,17 @@ export function Themed({ children }: { children: ReactNode }): ReactNode {
     const margin = width < 360 ? spacing[3] : spacing[4]
     return {
       font,
-      textScale: textScale * zoom,
-      systemScale: screen.fontScale,
+      textScale: Math.min(LARGEST_TEXT_SCALE, textScale * Math.max(1, screen.fontScale)) * zoom,
       zoom,
       language,
       direction: directionOf(language),
       width: Math.min(sizes.column, width - margin * 2),
+      screenWidth: width,
       height,
     }
   }, [font, textScale, screen.fontScale, language, width, height])
+  // A new font, size or language moves every control, also the one under a tapping finger.
+  useEffect(guardEveryControl, [look])
   return (
     <AppearanceContext value={look}>
       <View
@@ -45,7 +48,7 @@ export function Themed({ children }: { children: ReactNode }): ReactNode {
           style={{ direction: look.direction }}
           {...inLanguage(language, look.direction)}
         >
-          {children}
+          <TouchRoot>{children}</TouchRoot>
         </View>
       </View>
     </AppearanceContext>

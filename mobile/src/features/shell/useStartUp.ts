@@ -1,9 +1,9 @@
 import { switchLanguage } from '@/i18n'
 import { loadFonts } from '@/services/fonts'
-import { takeOwnership } from '@/services/ownership'
+import { acquireTabLock } from '@/services/tabLock'
 import { dispatchForLearner, openSaved, useProfileId } from '@/stores/saved'
 import { readDeviceDefaults, useSettings } from '@/stores/settings'
-import { hush } from '@/stores/voice'
+import { stopVoice } from '@/stores/voice'
 import { useEffect } from 'react'
 import { AppState } from 'react-native'
 import { create } from 'zustand'
@@ -15,15 +15,31 @@ export const useLaunch = create<{ begun: boolean; stage: Stage }>(() => ({ begun
 
 const reach = (stage: Stage): void => useLaunch.setState({ stage })
 
-const showLanguage = (): Promise<void> => switchLanguage(useSettings.getState().uiLanguage)
+const RETRY_MS = 1000
+
+/** The chosen language, on a second try if need be. Until it can be loaded, English or Italian is better than nothing. */
+async function showLanguage(): Promise<void> {
+  for (;;) {
+    const { uiLanguage } = useSettings.getState()
+    for (const language of [uiLanguage, uiLanguage, 'en', 'it'])
+      if (
+        await switchLanguage(language).then(
+          () => true,
+          () => false,
+        )
+      )
+        return
+    await new Promise((resolve) => setTimeout(resolve, RETRY_MS))
+  }
+}
 
 async function startUp(): Promise<void> {
   if (useLaunch.getState().begun) return
   useLaunch.setState({ begun: true })
   // Without its fonts or the motion preference the app still works.
   const device = Promise.allSettled([loadFonts(), readDeviceDefaults()])
-  await takeOwnership(() => void showLanguage().then(() => reach('elsewhere')))
-  await Promise.all([openSaved(), device])
+  await acquireTabLock(() => void showLanguage().then(() => reach('elsewhere')))
+  await Promise.allSettled([openSaved(), device])
   await showLanguage()
   reach('ready')
 }
@@ -43,7 +59,7 @@ export function useStartUp(): Stage {
     dispatchForLearner({ type: 'dayOpened' })
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') dispatchForLearner({ type: 'dayOpened' })
-      else hush()
+      else stopVoice()
     })
     return () => subscription.remove()
   }, [profileId])

@@ -6,9 +6,9 @@ import { Dialog } from '@/components/Dialog'
 import { GradeChoices } from '@/components/GradeChoices'
 import { View } from '@/components/primitives'
 import { findTopic, TOPICS } from '@/content/catalog'
+import { useTranslation } from '@/i18n'
 import { LEVELS } from '@lapis/curriculum'
 import { useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { useFilters } from './filters'
 
 function Filter({ name, children }: { name: string; children: ReactNode }): ReactNode {

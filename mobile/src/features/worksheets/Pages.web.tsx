@@ -1,8 +1,8 @@
 import { useAppearance } from '@/components/appearance'
+import { useTranslation } from '@/i18n'
 import { drawPages, type DrawnPage } from '@/services/pdf.web'
 import { borders, colors, spacing } from '@lapis/theme'
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import type { PagesProps } from './Pages'
 
 /** A page has twice the screen's pixels, to stay sharp when pinched open, up to this width. */

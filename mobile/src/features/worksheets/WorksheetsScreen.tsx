@@ -3,10 +3,10 @@ import { Card } from '@/components/Card'
 import { View } from '@/components/primitives'
 import { Screen } from '@/components/Screen'
 import { Tappable } from '@/components/Tappable'
+import { useTranslation } from '@/i18n'
 import type { Worksheet } from '@lapis/curriculum'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
 import { FilterCard } from './FilterCard'
 import { matching, useFilters } from './filters'
 
@@ -34,7 +34,7 @@ export function WorksheetsScreen(): ReactNode {
   const sheets = matching(useFilters()[0])
   const titleKeys = [...new Set(sheets.map(({ titleKey }) => titleKey))]
   return (
-    <Screen cue title={t('tabs.worksheets')}>
+    <Screen title={t('tabs.worksheets')}>
       <FilterCard />
       {titleKeys.map((titleKey) => (
         <Card key={titleKey} title={t(titleKey)}>

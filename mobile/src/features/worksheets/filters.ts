@@ -21,7 +21,7 @@ export function matching({ grade, topicId, difficulty }: Filters): Worksheet[] {
   )
 }
 
-/** Each profile's filters. They outlive the list, which is unmounted behind a preview. */
+/** Each profile's filters. They outlive the list, which is unmounted behind another tab. */
 const useChosen = create<Record<string, Filters>>(() => ({}))
 
 export function useFilters(): [Filters, (change: Partial<Filters>) => void] {

@@ -1,52 +1,36 @@
-import { createProfile, install, tap, wait } from '@/testing/app'
-import { Asset } from 'expo-asset'
-import { printAsync } from 'expo-print'
-import { router } from 'expo-router'
-import { act, fireEvent, screen } from 'expo-router/testing-library'
-import { shareAsync } from 'expo-sharing'
-
-const mockCopies = new Map()
-
-jest.mock('expo-print', () => ({ printAsync: jest.fn() }))
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }))
-jest.mock('react-native-pdf', () => 'Pdf')
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: class {
-    constructor(...parts) {
-      this.uri = parts.join('/')
-    }
-    async copy({ uri }, { overwrite = false } = {}) {
-      if (mockCopies.has(uri) && !overwrite) throw new Error('Destination already exists')
-      mockCopies.set(uri, this.uri)
-    }
-  },
-}))
+import { box, go, installWith, pressBack, slide, aimAt, tap, touch, wait } from '@/testing/app'
+import {
+  ASSET,
+  cancelPrinting,
+  copies,
+  downloadAsync,
+  printAsync,
+  refusePrinting,
+  refuseSharing,
+  File,
+  shareAsync,
+  written,
+} from '@/testing/documents'
+import { PDFDocument } from '@cantoo/pdf-lib'
+import { fireEvent, screen } from 'expo-router/testing-library'
+import { Platform } from 'react-native'
+import { DRAWING_MS } from './useLeaveWhenIdle'
 
 const SHEET = 'worksheet-g4-adverbs-2'
-const ASSET = 'file:///cache/ExponentAsset-1f3a.pdf'
 const COPY = 'file:///cache/g4-adverbs-2.pdf'
-const download = jest.fn()
 
 const viewer = () => screen.UNSAFE_getByType('Pdf')
 const problem = () => screen.queryByTestId('sheet-problem')
-const rejection = (code, message) => Object.assign(new Error(message), { code })
 
 beforeEach(async () => {
-  mockCopies.clear()
-  printAsync.mockReset().mockResolvedValue()
-  shareAsync.mockReset().mockResolvedValue()
-  download.mockReset().mockResolvedValue({ localUri: ASSET })
-  await install()
-  await createProfile()
-  jest.spyOn(Asset, 'fromModule').mockReturnValue({ downloadAsync: download })
+  await installWith()
   await tap('tab-worksheets')
   await tap('filter-grade-4')
 })
 
 test('the preview, Print and Share/Save all get a copy named after the sheet', async () => {
   await tap(SHEET)
-  expect([...mockCopies]).toEqual([[COPY, ASSET]])
+  expect([...copies]).toEqual([[COPY, ASSET]])
   expect(viewer().props.source).toEqual({ uri: COPY })
   expect(screen.getByText('Opening the worksheet…')).toBeOnTheScreen()
   fireEvent(viewer(), 'loadComplete', 3)
@@ -58,18 +42,42 @@ test('the preview, Print and Share/Save all get a copy named after the sheet', a
   expect(problem()).toBeNull()
 })
 
+test("without answers, Print and Share/Save get the pupil's two pages, until the choice is undone", async () => {
+  const pupils = 'file:///cache/g4-adverbs-2-senza-soluzioni.pdf'
+  await tap(SHEET)
+  await tap('sheet-without-key')
+  await tap('worksheet-print')
+  await tap('worksheet-share')
+  await tap('sheet-with-key')
+  await tap('worksheet-share')
+  expect(printAsync.mock.calls).toEqual([[{ uri: pupils }]])
+  expect(shareAsync.mock.calls.map(([uri]) => uri)).toEqual([pupils, COPY])
+  expect((await PDFDocument.load(written.get(pupils), { parseSpeed: Infinity })).getPageCount()).toBe(2)
+})
+
+test('a copy that cannot be written is reported, and the key is not handed out in its place', async () => {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('No space left')
+  })
+  await tap(SHEET)
+  await tap('sheet-without-key')
+  await tap('worksheet-print')
+  expect(problem()).toHaveTextContent('Printing did not start. You can still save the worksheet.')
+  expect(printAsync).not.toHaveBeenCalled()
+})
+
 test("no printer shows the system's message, and Share/Save still works", async () => {
-  printAsync.mockRejectedValue(rejection('ERR_PRINTING_JOB_FAILED', 'No printer is available.'))
+  const message = refusePrinting()
   await tap(SHEET)
   await tap('worksheet-print')
-  expect(problem()).toHaveTextContent(/Printing did not start.*No printer is available\./s)
+  expect(problem()).toHaveTextContent(`Printing did not start. You can still save the worksheet. ${message}`)
   await tap('worksheet-share')
   expect(shareAsync).toHaveBeenCalledTimes(1)
   expect(problem()).toBeNull()
 })
 
 test('closing the print dialog is no error', async () => {
-  printAsync.mockRejectedValue(rejection('ERR_PRINT_INCOMPLETE', 'Printing did not complete'))
+  cancelPrinting()
   await tap(SHEET)
   await tap('worksheet-print')
   expect(printAsync).toHaveBeenCalledTimes(1)
@@ -85,14 +93,14 @@ test('a second tap opens no second print dialog', async () => {
 })
 
 test('a failed share says so', async () => {
-  shareAsync.mockRejectedValue(rejection('ERR_SHARING_FAILED', 'Failed to share the file'))
+  refuseSharing()
   await tap(SHEET)
   await tap('worksheet-share')
   expect(problem()).toHaveTextContent('The worksheet was not saved. Try again.')
 })
 
 test('a file that did not open can be tried again', async () => {
-  download.mockRejectedValueOnce(new Error('No space left'))
+  downloadAsync.mockRejectedValueOnce(new Error('No space left'))
   await tap(SHEET)
   expect(problem()).toHaveTextContent('The worksheet did not open.')
   expect(screen.getByTestId('worksheet-print')).toBeDisabled()
@@ -110,13 +118,46 @@ test('a sheet that the viewer cannot draw can still be shared', async () => {
 
 test('Back keeps the filters, and the same sheet opens again', async () => {
   await tap(SHEET)
+  await wait(DRAWING_MS)
   await tap('back')
   await tap(SHEET)
   expect(viewer().props.source).toEqual({ uri: COPY })
 })
 
+describe.each([
+  ['the Back button', () => touch('back')],
+  ["the system's Back", pressBack],
+])('%s', (_, leave) => {
+  const isOpen = () => box('worksheet-preview') !== undefined
+
+  test('waits on Android, and only there, while the viewer draws', async () => {
+    await tap(SHEET)
+    fireEvent(viewer(), 'loadComplete', 3)
+    await leave()
+    expect(isOpen()).toBe(Platform.OS === 'android')
+    await wait(DRAWING_MS)
+    expect(isOpen()).toBe(false)
+    expect(box(SHEET)).toBeDefined()
+  })
+
+  test('leaves an idle viewer at once', async () => {
+    await tap(SHEET)
+    await wait(DRAWING_MS)
+    await leave()
+    expect(box(SHEET)).toBeDefined()
+  })
+
+  test('waits on Android after the pages were scrolled', async () => {
+    await tap(SHEET)
+    await wait(DRAWING_MS)
+    const from = aimAt('worksheet-preview')
+    slide(from, { ...from, y: from.y - 100 }).lift()
+    await leave()
+    expect(isOpen()).toBe(Platform.OS === 'android')
+  })
+})
+
 test('an unknown sheet leads Home', async () => {
-  act(() => router.navigate('/worksheet/g4-adverbs-9'))
-  await wait()
+  await go('/worksheet/g4-adverbs-9')
   expect(screen.getByTestId('home-greeting')).toBeOnTheScreen()
 })

@@ -1,88 +1,114 @@
-import { useAppearance, type Appearance } from '@/components/appearance'
+import { fontSizeOf, textWidth, useAppearance, widest, type Appearance } from '@/components/appearance'
 import { ItalianText } from '@/components/ItalianText'
+import type { Measurable } from '@/components/primitiveProps'
 import { View } from '@/components/primitives'
+import { useReveal } from '@/components/Scroll'
+import { SignBadge } from '@/components/SignShape'
 import { Tappable } from '@/components/Tappable'
-import { plainText } from '@/i18n'
-import { sizes, type TextSize } from '@lapis/theme'
-import { t } from 'i18next'
-import type { ReactNode } from 'react'
+import { useTranslation } from '@/i18n'
+import { isSign, type Item, type Mark } from '@lapis/curriculum'
+import { colors, sizes, type TextSize } from '@lapis/theme'
+import { useRef, type ReactNode } from 'react'
+import { Draggable } from '../drag/Draggable'
+import { useDropTarget } from '../drag/DragLayer'
 import { isLocked, partId, type Board } from './board'
-import { Draggable } from './Draggable'
-import { useDragging, useDropTarget } from './dragging'
-import { widest } from './layout'
-import { Mark } from './Tile'
+import { tileHeight } from './layout'
+import { StateMark } from './StateMark'
 
 interface Props {
   board: Board
   slot: number
   size: TextSize
-  height: number
+  /** The most width that it may take. */
+  room: number
+  minHeight?: number
+  mark?: Mark
+  /** The words of a sentence that the slot stands for. Its tile is then their label, and shows as a sign. */
+  part?: string
 }
 
-const SLOT_INSET = 18
+const SLOT_INSET = 12
 
-export function slotWidth(look: Appearance, { item }: Board, size: TextSize): number {
-  return Math.min(
-    look.width,
-    Math.max(sizes.target, Math.ceil(widest(look, item.options, size)) + SLOT_INSET),
-  )
+export function slotWidth(look: Appearance, { options }: Item, size: TextSize): number {
+  return Math.max(sizes.target, widest(look, options, size) + SLOT_INSET)
 }
 
-/** A gap or a syllable's place. It is as wide as the widest tile, so it neither moves the text nor gives the answer away. */
-export function Slot({ board, slot, size, height }: Props): ReactNode {
+/** A gap or a syllable's place. It is as large as the largest tile, so filling it moves nothing. */
+export function Slot({ board, slot, size, room, minHeight = 0, mark, part }: Props): ReactNode {
+  const { t } = useTranslation()
   const look = useAppearance()
-  const [target, hovered] = useDropTarget(slot)
-  const lifted = useDragging(({ liftedSlot }) => liftedSlot === slot)
+  const { item, ended } = board
+  const view = useRef<Measurable>(null)
+  const hovered = useDropTarget(view, slot)
   const option = board.placed.indexOf(slot)
-  const text = board.item.options[option]
-  const drop = (place: number | null): void => board.send({ type: 'drop', option, place })
-  return (
-    <View
-      ref={target}
-      collapsable={false}
-      testID={partId(board, 'slot', slot)}
-      style={{
-        minWidth: slotWidth(look, board, size),
-        maxWidth: '100%',
-        minHeight: height,
-        zIndex: lifted ? 2 : 0,
-      }}
+  const text = item.options[option]
+  useReveal(view, text !== undefined)
+  const width = Math.min(
+    room,
+    part ? Math.max(sizes.target, textWidth(look, part, size) + SLOT_INSET) : slotWidth(look, item, size),
+  )
+  const inside = width - SLOT_INSET
+  const height = Math.max(
+    minHeight,
+    ...(part ? [part] : item.options).map((each) => tileHeight(look, each, size, inside)),
+  )
+  const box = { width, minHeight: height }
+  const sign = part && isSign(text) ? text : undefined
+  const tint = sign ?? mark?.sign
+  const words = (shown: string): ReactNode => (
+    <ItalianText
+      size={size}
+      room={inside}
+      centered
+      marks={tint && [{ start: 0, end: shown.length, sign: tint }]}
     >
-      <View
-        {...(text === undefined && {
-          accessible: true,
-          role: 'img',
-          'aria-label': t('session.emptySlot', { number: slot + 1 }),
-        })}
-        className={`absolute inset-0 rounded-md border-2 border-dashed border-sky-deep ${hovered ? 'bg-sky' : 'bg-sky-soft'}`}
-      />
-      {text !== undefined && (
-        <Draggable
-          fromSlot={slot}
-          style={{ flexGrow: 1 }}
-          onTap={() => drop(null)}
-          onLift={() => board.voice(text)}
-          onDrop={drop}
+      {shown}
+    </ItalianText>
+  )
+  const drop = (place: number | null): void => board.send({ type: 'drop', option, place })
+  const number = slot + 1
+  return (
+    <View ref={view} testID={partId(board, 'slot', slot)} style={box}>
+      {text === undefined ? (
+        <View
+          accessible
+          role="img"
+          aria-label={[part, t('session.emptySlot', { number })].filter(Boolean).join(': ')}
+          className="own-colors items-center justify-center rounded-md border-2 border-dashed border-sky-deep"
+          style={{
+            ...box,
+            paddingBottom: 3,
+            backgroundColor: colors[hovered ? 'sky' : mark ? 'marker' : 'sky-soft'],
+          }}
         >
-          {(press) => (
-            <Tappable
-              label={text}
-              language="it"
-              description={
-                board.ended ? plainText('session.right') : t('session.filledSlot', { number: slot + 1 })
-              }
-              disabled={isLocked(board)}
-              tone={board.ended ? 'right' : 'chosen'}
-              className="px-0.5"
-              style={{ flexGrow: 1 }}
-              onPress={press}
-            >
-              <ItalianText size={size} centered>
-                {text}
-              </ItalianText>
-              {board.ended && <Mark state="right" />}
+          {part && words(part)}
+        </View>
+      ) : (
+        <Draggable
+          enabled={!isLocked(board)}
+          ghost={() => (
+            <Tappable label={text} tone="chosen" style={box}>
+              {words(part ?? text)}
             </Tappable>
           )}
+          onLift={() => board.speak(text)}
+          onTap={() => drop(null)}
+          onDrop={drop}
+          onMiss={() => drop(null)}
+        >
+          <Tappable
+            label={part ? `${part}: ${text}` : text}
+            language="it"
+            description={ended ? t('session.right') : t('session.filledSlot', { number })}
+            disabled={isLocked(board)}
+            tone={ended ? 'right' : 'chosen'}
+            style={box}
+            onPress={() => drop(null)}
+          >
+            {words(part ?? text)}
+            {sign && <SignBadge sign={sign} side={fontSizeOf(look, size) * 0.9} />}
+            {ended && !part && <StateMark state="right" />}
+          </Tappable>
         </Draggable>
       )}
     </View>

@@ -1,88 +1,76 @@
-import { useAppearance } from '@/components/appearance'
+import { lineHeightOf, useAppearance, type Appearance } from '@/components/appearance'
 import { View } from '@/components/primitives'
-import { sizes, spacing } from '@lapis/theme'
+import { frame, sizes, spacing } from '@lapis/theme'
 import type { ReactNode } from 'react'
-import type { ViewStyle } from 'react-native'
 import type { Board } from './board'
-import { DragTile } from './DragTile'
-import { columnWidth, TILE_GAP, TILE_INSET, tileWidth } from './layout'
-import { SortGroup } from './SortGroup'
+import { columnWidth, pictureWidth, spreadRows, TILE_INSET, tileHeight, tileWidth } from './layout'
+import { GROUPS, GroupLabels, labelsHeight, Lane } from './SortGroups'
+import { DragTile } from './Tile'
 
-const GROUPS = [0, 1] as const
 const CARD_TONES = ['brandCard', 'violetCard'] as const
 const SIDES = ['flex-start', 'flex-end'] as const
 /** The least that a card must be able to move sideways for its group to be plain to see. */
-const LEAST_TRAVEL = 40
+const LEAST_TRAVEL = 48
 const TALLEST_ROW = 72
 
-function card(board: Board, option: number, seat: ViewStyle, minHeight: number): ReactNode {
-  const group = board.placed[option] ?? null
-  const held = board.held === option
+/** Where the answers zone is too low for five rows, the labels stand just above it, in the question's zone. */
+function labelsAreAbove(look: Appearance, { item, layout, order }: Board): boolean {
+  const row = tileHeight(look, 'n', 'answer', look.width) + spacing[1]
+  const leftForQuestion = layout.content - labelsHeight(look, item)
   return (
-    <DragTile
-      key={option}
-      board={board}
-      option={option}
-      state={board.ended ? 'right' : held ? 'chosen' : undefined}
-      tone={group === null || held ? undefined : CARD_TONES[group]}
-      description={group === null ? undefined : board.item.groups?.[group]}
-      seat={seat}
-      style={{ minHeight }}
-    />
+    !layout.sideways &&
+    layout.answers < row * (order.length + 1) + spacing[2] &&
+    leftForQuestion >= Math.max(frame.content - sizes.target, lineHeightOf(look, 'answer') + spacing[6])
   )
 }
 
-/** For large text: the unsorted cards, then each group's label with its cards below it. */
-function Stacked({ board }: { board: Board }): ReactNode {
-  const cardsIn = (group: number | null): ReactNode[] =>
-    board.order
-      .filter((option) => board.placed[option] === group)
-      .map((option) => card(board, option, { alignSelf: 'center', minWidth: '60%' }, sizes.target))
+export function SortLabelsAbove({ board }: { board: Board }): ReactNode {
+  const look = useAppearance()
   return (
-    <View className="gap-2">
-      {[
-        ...cardsIn(null),
-        ...GROUPS.flatMap((group) => [
-          <SortGroup key={`group-${group}`} board={board} group={group} />,
-          ...cardsIn(group),
-        ]),
-      ]}
-    </View>
+    labelsAreAbove(look, board) && (
+      <View className="px-1.5">
+        <GroupLabels board={board} />
+      </View>
+    )
   )
 }
 
-/** Each card keeps its own row and slides left or right into a group, so nothing else moves. */
+/** Each card keeps its own row and slides left or right into a group's lane, so nothing else moves. */
 export function Sort({ board }: { board: Board }): ReactNode {
   const look = useAppearance()
-  const { item, order, placed, room } = board
-  const lane = columnWidth(look, 2)
-  const needed = tileWidth(look, item, item.options, 'answer')
-  const labelsFit = tileWidth(look, item, item.groups ?? [], 'label', true) - TILE_INSET + TILE_GAP <= lane
-  if (!labelsFit || needed > look.width - LEAST_TRAVEL) return <Stacked board={board} />
-  const header = Math.max(sizes.target * look.zoom, sizes.target * look.textScale * look.systemScale)
-  const row = Math.min(
-    TALLEST_ROW * look.zoom,
-    Math.floor((room.answers - TILE_GAP - header) / order.length) - spacing[1],
+  const { item, order, placed, selected, layout } = board
+  const above = labelsAreAbove(look, board)
+  const widestCard = tileWidth(look, item, item.options, 'answer')
+  const width = Math.min(look.width - LEAST_TRAVEL, Math.max(widestCard, columnWidth(look, 2) * 0.8))
+  const needs = item.options.map((text) =>
+    tileHeight(look, text, 'answer', width - TILE_INSET - pictureWidth(look, item, text)),
   )
-  const width = Math.max(needed, lane * 0.8)
+  const room = layout.answers - (above ? 0 : labelsHeight(look, item) + spacing[1])
+  const { rowGap, minHeight } = spreadRows(needs, room, TALLEST_ROW * look.textScale)
   return (
-    <View className="gap-1 px-1 pb-1" style={{ paddingTop: header + spacing[1] }}>
-      {order.map((option) =>
-        card(
-          board,
-          option,
-          { minWidth: width, alignSelf: SIDES[placed[option] ?? -1] ?? 'center' },
-          Math.max(row, sizes.target),
-        ),
-      )}
-      {GROUPS.map((group) => (
-        <SortGroup
-          key={group}
-          board={board}
-          group={group}
-          style={{ position: 'absolute', top: 0, bottom: 0, left: group * (lane + TILE_GAP), width: lane }}
-        />
-      ))}
+    <View className={above ? '' : 'pt-1'}>
+      {!above && <GroupLabels board={board} />}
+      <View className="justify-center px-0.5 py-0.5" style={{ minHeight: room, rowGap }}>
+        {GROUPS.map((group) => (
+          <Lane key={group} board={board} group={group} />
+        ))}
+        {order.map((option) => {
+          const group = placed[option] ?? null
+          return (
+            <DragTile
+              key={option}
+              board={board}
+              option={option}
+              size="answer"
+              state={board.ended ? 'right' : selected === option ? 'chosen' : undefined}
+              tone={group === null || selected === option ? undefined : CARD_TONES[group]}
+              description={group === null ? undefined : item.groups?.[group]}
+              align={SIDES[group ?? -1] ?? 'center'}
+              style={{ width, minHeight }}
+            />
+          )
+        })}
+      </View>
     </View>
   )
 }

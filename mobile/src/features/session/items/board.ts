@@ -1,34 +1,58 @@
 import type { Item } from '@lapis/curriculum'
-import type { AnswerMove, Placement } from '@lapis/rules'
+import type { AnswerMove, Draft, Walkthrough } from '@lapis/rules'
+import type { Layout } from '../frame/layout'
 
 /** What an item type draws, and how it reports what the child does. */
-export interface Board {
+export interface BoardState extends Draft {
+  /** A real item, an example that plays by itself, or the child's own step in a lesson. */
+  mode: 'item' | 'demo' | 'lesson'
   item: Item
   /** The options' indexes, in the order they are shown. */
   order: number[]
-  placed: Placement
-  held: number | null
   tried: number[]
+  tries: number
   /** The item is over, and `placed` is the right answer. */
   ended: boolean
-  /** Present in a demonstration: the tap that the hand points at, if any. */
-  demo?: { pointAt?: AnswerMove }
-  /** The heights of the content and answers zones. */
-  room: { content: number; answers: number }
+  clueMarked: boolean
+  /** The tap that the hand points at. */
+  nextTap?: AnswerMove
   send: (move: AnswerMove) => void
-  /** Says an option or a group aloud, when the child is listening. */
-  voice: (text: string) => void
 }
 
-export function isLocked({ ended, demo }: Board): boolean {
-  return ended || demo !== undefined
+export interface Board extends BoardState {
+  layout: Layout
+  /** Says an option or a group aloud: when the child is listening, when it has a picture, or `always`. */
+  speak: (text: string, always?: boolean) => void
 }
 
-/** A demonstration's parts carry no test IDs: those name the real item only. */
-export function partId(
-  { demo }: Board,
-  part: 'option' | 'slot' | 'group',
-  index: number,
-): string | undefined {
-  return demo ? undefined : `${part}-${index}`
+export function exampleBoard(mode: 'demo' | 'lesson', item: Item, walk: Walkthrough): BoardState {
+  const order = item.options.map((_, option) => option)
+  return {
+    ...walk,
+    mode,
+    item,
+    order,
+    tried: [],
+    tries: 0,
+    ended: !walk.nextTap,
+    clueMarked: false,
+    send: () => {},
+  }
+}
+
+export function isLocked({ ended, mode }: Board): boolean {
+  return ended || mode === 'demo'
+}
+
+type Part = 'option' | 'slot' | 'group'
+
+export function isPointedAt({ nextTap }: Board, part: Part, index: number): boolean {
+  if (nextTap?.type === 'tapGroup') return part === 'group' && nextTap.group === index
+  return part === 'option' && nextTap?.option === index
+}
+
+/** Only a real item's parts carry their own test IDs. */
+export function partId(board: Board, part: Part, index: number): string | undefined {
+  if (board.mode === 'item') return `${part}-${index}`
+  return board.mode === 'lesson' && isPointedAt(board, part, index) ? 'lesson-target' : undefined
 }

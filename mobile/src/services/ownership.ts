@@ -1,2 +1,0 @@
-/** Resolves once this copy of the app is the only one that may write. On a phone it always is. */
-export const takeOwnership: (onWaiting: () => void) => Promise<void> = () => Promise.resolve()

@@ -1,0 +1,3 @@
+import { testDefaultText } from '../sweep'
+
+testDefaultText(2, 3)
