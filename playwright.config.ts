@@ -5,7 +5,7 @@ const port = process.env.PORT ?? '4300'
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: process.env.SLOW ? '*.slow.ts' : '*.spec.ts',
+  testMatch: process.env.SLOW ? ['*.slow.ts', 'every-item.spec.ts'] : '*.spec.ts',
   outputDir: `test-results/${port}`,
   fullyParallel: true,
   forbidOnly: true,

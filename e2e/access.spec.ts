@@ -30,6 +30,10 @@ for (const type of ITEM_TYPES) {
     await app.tap('guide')
     await app.give(item, solutionOf(item))
     await expectAccessible(app, 'hint')
+    await app.tap('guide')
+    await expectAccessible(app, 'clue')
+    await app.tap('guide')
+    await expectAccessible(app, 'offer')
     await app.tap('check')
     await expectAccessible(app, 'praise')
     await app.tap('next')
@@ -76,7 +80,9 @@ for (const [look, settings] of Object.entries(LOOKS)) {
       ['back tab-index grade-5', 'stone-final'],
       ['stone-review', 'gate-hold'],
       ['dialog-cancel stone-g5-voice', 'rule'],
-      ['level-1 pause grade-5 stone-g5-voice level-2', 'replace-start'],
+      ['level-1', 'lesson'],
+      ['lesson-skip schema-open', 'schema-close'],
+      ['schema-close pause grade-5 stone-g5-voice level-2', 'replace-start'],
     ])
     await app.tap('replace-start')
     await app.play(times(5))
@@ -100,6 +106,24 @@ test('the result of a Review is accessible', async ({ app }) => {
   await expectAccessible(app, 'weakest-topic')
 })
 
+test('in forced colours the icons take the system’s colour, and Italian is closed to the browser’s translator', async ({
+  app,
+  page,
+}) => {
+  await page.emulateMedia({ forcedColors: 'active', colorScheme: 'dark' })
+  await app.openWith({ profiles: [{ session: items.slice(0, 2) }] }, '/session')
+  await app.answer(true)
+  const style = (locator, name) =>
+    locator.first().evaluate((part, name) => getComputedStyle(part)[name], name)
+  const ground = await style(page.locator('body'), 'backgroundColor')
+  for (const id of ['pause', 'speaker'])
+    expect(await style(app.id(id).locator('path'), 'fill')).toBe(await style(page.locator('body'), 'color'))
+  expect(await style(app.id('mark-right'), 'backgroundColor')).not.toBe(ground)
+  expect(await style(app.id('dots').locator('div div'), 'backgroundColor')).not.toBe(ground)
+  for (const id of ['explanation', 'option-0', 'prompt'])
+    await expect(app.id(id)).toHaveAttribute('translate', 'no')
+})
+
 test('the gate is passed by keyboard, and by a screen reader that can only activate', async ({
   app,
   page,
@@ -113,6 +137,7 @@ test('the gate is passed by keyboard, and by a screen reader that can only activ
   await page.keyboard.type(`${a + b}\n`)
   await expect(app.id('language-it')).toBeVisible()
   await app.tap('back', 'open-settings')
+  await expect(app.id('gate-hold')).toBeEnabled()
   await app.id('gate-hold').dispatchEvent('click')
   await expect(app.id('gate-sum')).toBeVisible()
   await expectAccessible(app, 'gate-sum')

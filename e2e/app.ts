@@ -28,17 +28,32 @@ export class App {
     await this.openStored(await storedAfter(play), path)
   }
 
+  /** The data goes to localStorage, from where the app moves it to its database. */
   async openStored(stored: Record<string, string>, path = '/'): Promise<void> {
     await this.page.addInitScript(
       ([entries, once]) => {
         if (window !== top || sessionStorage[once]) return
         sessionStorage[once] = true
+        indexedDB.deleteDatabase('lapis')
         localStorage.clear()
         Object.assign(localStorage, entries)
       },
       [stored, crypto.randomUUID()] as const,
     )
     await this.open(path)
+  }
+
+  /** What the app's database holds now. */
+  stored(): Promise<Record<string, string>> {
+    return this.page.evaluate(async () => {
+      const answer = <T>(request: IDBRequest<T>): Promise<T> =>
+        new Promise((resolve) => request.addEventListener('success', () => resolve(request.result)))
+      const database = await answer(indexedDB.open('lapis'))
+      const store = database.transaction('saved').objectStore('saved')
+      const [keys, values] = await Promise.all([answer(store.getAllKeys()), answer(store.getAll())])
+      database.close()
+      return Object.fromEntries(keys.map((key, index) => [key, values[index]]))
+    })
   }
 
   async createProfile(name = 'Gio', grade = 2): Promise<void> {
@@ -66,11 +81,13 @@ export class App {
     await this.tap(`level-${level}`)
   }
 
-  /** The item on screen, after skipping its demonstration. */
+  /** The item on screen, after skipping its lesson and its demonstration. */
   async item(): Promise<Item> {
     const shown = this.page.locator('[data-testid^="item-"]')
-    await shown.or(this.id('demo-skip')).waitFor()
-    if (await this.id('demo-skip').isVisible()) await this.tap('demo-skip')
+    for (const skip of ['lesson-skip', 'demo-skip']) {
+      await shown.or(this.id(skip)).or(this.id('demo-skip')).waitFor()
+      if (await this.id(skip).isVisible()) await this.tap(skip)
+    }
     return itemById((await shown.getAttribute('data-testid'))!.slice('item-'.length))
   }
 
@@ -96,6 +113,35 @@ export class App {
     await this.page.mouse.up()
   }
 
+  /** Real touches, each a list of all the fingers that are down. */
+  async touchScreen(): Promise<(type: string, ...fingers: object[]) => Promise<unknown>> {
+    const devtools = await this.page.context().newCDPSession(this.page)
+    return (type, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints } as never)
+  }
+
+  async swipe(start: { x: number; y: number }, end: { x: number; y: number }): Promise<void> {
+    const touch = await this.touchScreen()
+    await touch('touchStart', start)
+    for (const share of [0.1, 0.3, 0.6, 0.9, 1])
+      await touch('touchMove', {
+        x: start.x + (end.x - start.x) * share,
+        y: start.y + (end.y - start.y) * share,
+      })
+    await touch('touchEnd')
+  }
+
+  async tapWithThumbResting(point: { x: number; y: number }): Promise<void> {
+    const touch = await this.touchScreen()
+    const [thumb, finger] = [
+      { x: 1, y: 300, id: 1 },
+      { ...point, id: 2 },
+    ]
+    await touch('touchStart', thumb)
+    await touch('touchStart', thumb, finger)
+    await touch('touchEnd', finger)
+    await touch('touchEnd')
+  }
+
   async middleOf(testId: string): Promise<{ x: number; y: number }> {
     const { x, y, width, height } = (await this.id(testId).boundingBox())!
     return { x: x + width / 2, y: y + height / 2 }
@@ -103,7 +149,8 @@ export class App {
 
   async answer(right: boolean): Promise<Item> {
     const item = await this.item()
-    await this.give(item, right ? solutionOf(item) : wrongPlacement(item))
+    const tries = await this.id('hint').count()
+    await this.give(item, right ? solutionOf(item) : wrongPlacement(item, tries))
     await this.tap('check')
     return item
   }

@@ -142,9 +142,7 @@ export const CHECKS = {
     await app.tap('dialog-confirm', 'back')
     await expect(app.id('home-greeting')).toHaveText('Hello, Ada!')
     await app.expectPoints(50)
-    expect(
-      await app.page.evaluate(() => Object.keys(localStorage).filter((key) => key.includes('profile-1'))),
-    ).toEqual([])
+    expect(JSON.stringify(await app.stored())).not.toContain('profile-1')
     await app.open('/topic/g1-vowels')
     await app.expectStars('level-stars-1', 3)
   },

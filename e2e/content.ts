@@ -5,15 +5,15 @@ import { allStrings } from '../tools/content/strings'
 
 const curriculum = loadCurriculum()
 
-export const { topics, items } = curriculum
+export const { topics, items, lessons } = curriculum
 export const strings = allStrings(curriculum)
 
 export const itemById = (id: string): Item => items.find((item) => item.id === id)!
 
-/** A complete answer that is wrong. */
-export function wrongPlacement(item: Item): Placement {
+/** A complete answer that is wrong. A sort needs another for each try, since Check waits for a card to move. */
+export function wrongPlacement(item: Item, tries = 0): Placement {
   const right = solutionOf(item)
-  if (item.type === 'sort') return right.map((group, option) => (option === 0 ? 1 - group! : group))
+  if (item.type === 'sort') return right.map((group, option) => (option === tries ? 1 - group! : group))
   const first = right.indexOf(0)
   const swapWith = (other: number): Placement =>
     right.map((place, option) => (option === first ? right[other]! : option === other ? 0 : place))

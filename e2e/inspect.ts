@@ -1,7 +1,10 @@
 // These run in the page.
 
-/** The texts that stick out of the screen's sides, or out of a box that is drawn around them or hides them. */
-export function clippedTexts() {
+/**
+ * The texts that stick out of the screen's sides, or out of a box that is drawn around them or hides them.
+ * A scroll area starts to scroll only once a frame has measured it, so `beforeFrame` takes it that each one will.
+ */
+export function clippedTexts({ beforeFrame = false } = {}) {
   const clipped = []
   const walker = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT)
   while (walker.nextNode()) {
@@ -25,7 +28,7 @@ export function clippedTexts() {
     let fits = words.left >= 0 && words.right <= innerWidth
     for (let box = walker.currentNode.parentElement; box && fits; box = box.parentElement) {
       const style = getComputedStyle(box)
-      scrolls ||= style.overflowY === 'auto'
+      scrolls ||= style.overflowY === 'auto' || (beforeFrame && box.matches('.viewport'))
       if (style.borderTopWidth === '0px' && style.overflowX === 'visible') continue
       const edges = box.getBoundingClientRect()
       fits =
@@ -49,10 +52,22 @@ export function frameBoxes() {
     'check',
     'next',
     'demo-skip',
+    'lesson-next',
   ].flatMap((id) => {
     const box = document.querySelector(`[data-testid="${id}"]`)?.getBoundingClientRect()
     return box ? [[box.x, box.y, box.width, box.height].map(Math.round).join(' ')] : []
   })
+}
+
+/** The zones of the session's frame that hold more than they show. */
+export function scrollingZones() {
+  return [...document.querySelectorAll('[data-testid^="zone-"]')]
+    .filter((zone) =>
+      [...zone.querySelectorAll('.viewport')].some(
+        (area) => area.firstChild.offsetHeight > area.parentElement.offsetHeight + 1.5,
+      ),
+    )
+    .map((zone) => zone.dataset.testid)
 }
 
 /** The names of the controls that are smaller than 48×48. */

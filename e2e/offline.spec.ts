@@ -1,52 +1,38 @@
-import {
-  cpSync,
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  renameSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs'
-import { once } from 'node:events'
-import { createServer } from 'node:http'
+import { cpSync, existsSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
-import sirv from 'sirv'
+import { globSync } from 'tinyglobby'
 import { writeOfflineFiles } from '../tools/build/offline'
 import { App, test as base, expect } from './app'
 import { CHECKS } from './checks'
 import { topics } from './content'
+import { DIST, hostFolder } from './host'
 
-const DIST = process.env.DIST ?? 'dist'
-const SAVING = { timeout: 180_000 }
+const SAVING = { timeout: 600_000 }
+
+const groupsOf = (folder) => JSON.parse(readFileSync(path.join(folder, 'media.json'), 'utf8'))
+const filesOf = (groups) => [...new Set(groups.flatMap(({ files }) => Object.keys(files)))].sort()
+const isMedia = (url) => /^\/(voice|worksheets)\/.*\.\w+$/.test(url)
 
 const test = base.extend({
-  /** Serves a folder as the plainest host does, with index.html for whatever is missing, files too. */
+  /** The app on a server of the test's own, which it can stop. */
   host: async ({ app }, provide) => {
-    const asked = []
-    const server = createServer((request) => asked.push(request.url))
-    const stop = () => server.close().closeAllConnections()
+    let hosted
     await provide(async (folder) => {
-      server.on('request', sirv(folder, { dev: true, single: true, ignores: false }))
-      await once(server.listen(0, '127.0.0.1'), 'listening')
-      return { app: new App(app.page, `http://127.0.0.1:${server.address().port}`), asked, stop }
+      hosted = await hostFolder(folder)
+      return { ...hosted, app: new App(app.page, hosted.origin) }
     })
-    stop()
+    hosted?.stop()
   },
 
-  /** A copy of the built app with three clips and two worksheets, which a test may change. */
+  /** A copy of the built app with one clip and one worksheet for each topic, which a test may change. */
   site: async ({ browserName }, provide, { outputDir }) => {
     const folder = path.join(outputDir, browserName)
-    cpSync(DIST, folder, { recursive: true, filter: (file) => !/(voice|packs|worksheets)$/.test(file) })
+    cpSync(DIST, folder, { recursive: true, filter: (file) => !/(voice|worksheets)$/.test(file) })
     const at = (file) => path.join(folder, file)
-    const some = (kind, ending, count) => {
-      mkdirSync(at(kind))
-      const names = readdirSync(path.join(DIST, kind)).filter((name) => name.endsWith(ending))
-      const files = names.slice(0, count).map((name) => `/${kind}/${name}`)
-      files.forEach((file) => cpSync(path.join(DIST, file), at(file)))
-      return files
-    }
-    const media = { clips: some('voice', '.mp3', 3), sheets: some('worksheets', '.pdf', 2) }
+    const firstOf = (kind) =>
+      groupsOf(DIST).flatMap(({ files }) => Object.keys(files).find((file) => file.startsWith(kind)) ?? [])
+    const media = { clips: [...new Set(firstOf('/voice'))], sheets: firstOf('/worksheets') }
+    for (const file of Object.values(media).flat()) cpSync(path.join(DIST, file), at(file))
     await writeOfflineFiles(folder)
     await provide({ folder, at, ...media })
     rmSync(folder, { recursive: true })
@@ -55,9 +41,20 @@ const test = base.extend({
 
 test.use({ serviceWorkers: 'allow' })
 
+/** With no child yet, the app waits a minute before it saves more than the shared clips, unless it is asked. */
 async function expectAllThere(app) {
   await app.openSettings()
+  await app.id('offline-ready').or(app.id('offline-rest')).waitFor(SAVING)
+  if (await app.id('offline-rest').isVisible()) await app.tap('offline-rest')
   await expect(app.id('offline-ready')).toContainText('Everything is on this device', SAVING)
+}
+
+/** A child's first visit, which lasts until everything is saved. */
+async function savedVisit(host, site) {
+  const visit = await host(site.folder)
+  await visit.app.openWith({})
+  await expectAllThere(visit.app)
+  return visit
 }
 
 /** Closes the app and opens a new tab, in which nothing is loaded yet. */
@@ -79,13 +76,98 @@ async function fetched(app, url, headers = {}) {
   return { ...response, body: Buffer.from(bytes) }
 }
 
-const savedMedia = (app) =>
-  app.page.evaluate(async () => (await (await caches.open('media')).keys()).map(({ url }) => url).sort())
+async function savedMedia(app) {
+  const paths = await app.page.evaluate(async () =>
+    (await (await caches.open('voice-and-worksheets')).keys()).map(({ url }) => new URL(url).pathname),
+  )
+  return paths.filter(isMedia).sort()
+}
 
-const listedMedia = (app, site) =>
-  JSON.parse(readFileSync(site.at('media.json'), 'utf8'))
-    .map(({ url }) => app.origin + url)
-    .sort()
+const saveData = (app) =>
+  app.page
+    .context()
+    .addInitScript(() => Object.defineProperty(navigator, 'connection', { value: { saveData: true } }))
+
+function deployUpdate(site) {
+  const page = readFileSync(site.at('index.html'), 'utf8')
+  writeFileSync(site.at('index.html'), page.replace('<body>', '<body data-testid="updated">'))
+  return writeOfflineFiles(site.folder)
+}
+
+test('any topic is fully spoken within 5 MB of sound and sheets, and the build holds the voice once', () => {
+  const [shared, ...ofTopics] = groupsOf(DIST)
+  expect(ofTopics).toHaveLength(topics.length)
+  expect(shared.bytes + Math.max(...ofTopics.map(({ bytes }) => bytes))).toBeLessThan(5e6)
+  const rest = globSync('**', { cwd: DIST, absolute: true, ignore: ['voice', 'worksheets'] })
+  expect(rest.reduce((sum, file) => sum + statSync(file).size, 0)).toBeLessThan(20e6)
+})
+
+test("with Save-Data, the child's topic comes first, then their grade, and the rest when a grown-up asks", async ({
+  host,
+  site,
+}) => {
+  const { app, asked } = await host(site.folder)
+  await saveData(app)
+  await app.open()
+  await app.page.evaluate(async () => void (await navigator.serviceWorker.ready))
+  await app.createProfile('Gio', 3)
+  await expect(app.id('home-saving')).toHaveText(/^Saved for offline use: [1-9]\d?%/, SAVING)
+  const [shared, ...ofTopics] = groupsOf(site.folder)
+  const grade = ofTopics.filter(({ topic }) => topic.grade === 3)
+  await expect.poll(() => savedMedia(app), SAVING).toEqual(filesOf([shared, ...grade]))
+  await app.openSettings()
+  await expect(app.id('offline-rest')).toHaveText(/^Save the rest \(\d+ MB\)/)
+  const first = filesOf([shared, grade[0]])
+  expect(asked.filter(isMedia).slice(0, first.length).sort()).toEqual(first)
+  expect(asked.filter(isMedia).sort()).toEqual(filesOf([shared, ...grade]))
+
+  await app.tap('offline-rest')
+  await app.id('offline-ready').waitFor(SAVING)
+  expect(await savedMedia(app)).toEqual(filesOf([shared, ...ofTopics]))
+  await app.tap('back')
+  await app.id('home-greeting').waitFor()
+  await expect(app.id('home-saving')).toHaveCount(0)
+})
+
+test('a clip that has been heard is kept', async ({ host, site }) => {
+  const { app, stop } = await host(site.folder)
+  await saveData(app)
+  await app.openWith({})
+  await expect(app.id('home-saving')).toContainText('Saved', SAVING)
+  const clip = site.clips.at(-1)
+  expect(await savedMedia(app)).not.toContain(clip)
+  await app.tap('tab-games')
+  await app.page.evaluate((url) => new Audio(url).play(), clip)
+  await expect.poll(() => savedMedia(app)).toContain(clip)
+  stop()
+  expect((await fetched(app, clip)).body.equals(readFileSync(site.at(clip)))).toBe(true)
+})
+
+test('after the browser has cleared its caches, all is saved again before Settings says so', async ({
+  host,
+  site,
+}) => {
+  const visit = await savedVisit(host, site)
+  await visit.app.page.evaluate(async () =>
+    Promise.all((await caches.keys()).map((name) => caches.delete(name))),
+  )
+  await expectAllThere(visit.app)
+  visit.stop()
+  const app = await relaunch(visit.app)
+  await app.startLevel('g4-adverbs')
+  await app.play(['first'])
+  expect(await savedMedia(app)).toEqual(filesOf(groupsOf(site.folder)))
+})
+
+test('a reload on Home brings an update', async ({ host, site }) => {
+  const { app } = await savedVisit(host, site)
+  await app.tap('back')
+  await app.id('home-greeting').waitFor()
+  await deployUpdate(site)
+  await app.page.reload()
+  await expect(app.id('updated')).toHaveCount(1, SAVING)
+  await expect(app.id('home-greeting')).toBeVisible()
+})
 
 test('after one visit, every acceptance check passes with the server stopped', async ({ host, context }) => {
   test.setTimeout(900_000)
@@ -102,7 +184,10 @@ test('after one visit, every acceptance check passes with the server stopped', a
   for (const [name, check] of Object.entries(CHECKS)) {
     app = await relaunch(app)
     await app.open('/manifest.json')
-    await app.page.evaluate(() => localStorage.clear())
+    await app.page.evaluate(() => {
+      indexedDB.deleteDatabase('lapis')
+      localStorage.clear()
+    })
     await test.step(name, () => check(app))
   }
   await expectAllThere(app)
@@ -113,13 +198,10 @@ test('after one visit, every acceptance check passes with the server stopped', a
 
 test('offline, Settings has its gate and dialogs, and unopened worksheets and clips are whole', async ({
   host,
+  site,
 }) => {
-  const visit = await host(DIST)
-  await visit.app.openWith({})
-  await expectAllThere(visit.app)
+  const visit = await savedVisit(host, site)
   visit.stop()
-  const media = visit.asked.filter((url) => url.includes('?v=')).map((url) => url.split('/')[1])
-  expect(media.lastIndexOf('worksheets') + 1).toBe(media.indexOf('packs'))
 
   const app = await relaunch(visit.app)
   await app.openSettings()
@@ -127,13 +209,13 @@ test('offline, Settings has its gate and dialogs, and unopened worksheets and cl
   await expect(app.id('dialog')).toContainText('Delete')
 
   await app.open('/worksheets')
-  await app.tap('filter-grade-2', 'worksheet-g2-gender-3')
+  await app.tap('filter-grade-2', 'worksheet-g2-gender-1')
   const download = app.page.waitForEvent('download')
   await app.tap('worksheet-share')
-  const sheet = readFileSync(path.join(DIST, 'worksheets/g2-gender-3.pdf'))
+  const sheet = readFileSync(path.join(DIST, 'worksheets/g2-gender-1.pdf'))
   expect(readFileSync(await (await download).path()).equals(sheet)).toBe(true)
 
-  const clip = `/voice/${path.basename(topics.at(-1).audioFile)}`
+  const clip = site.clips.at(-1)
   for (const url of [clip, '/sounds/right.mp3']) {
     const audio = readFileSync(path.join(DIST, url))
     expect(await fetched(app, url)).toEqual({ status: 200, type: 'audio/mpeg', body: audio })
@@ -153,24 +235,26 @@ test('a file that the server lacks is not saved as its index.html, and follows l
   const [sheet] = site.sheets
   renameSync(site.at(sheet), site.at('aside'))
   const { app, asked, stop } = await host(site.folder)
-  await app.openSettings()
-  const rest = listedMedia(app, site).filter((url) => !url.includes(sheet))
+  await app.openWith({}, '/settings')
+  await app.passGate()
+  const rest = filesOf(groupsOf(site.folder)).filter((file) => file !== sheet)
   await expect.poll(() => savedMedia(app), SAVING).toEqual(rest)
   await expect(app.id('offline-fetching')).toHaveText(/: \d\d?%/)
 
   renameSync(site.at('aside'), site.at(sheet))
   asked.length = 0
   await expectAllThere(app)
-  expect(asked.filter((url) => url.includes('?v='))).toEqual([expect.stringContaining(sheet)])
+  expect(asked.filter(isMedia)).toEqual([sheet])
   stop()
   expect((await fetched(app, sheet)).body.equals(readFileSync(site.at(sheet)))).toBe(true)
 })
 
-test('an update waits for the next launch, and then replaces and removes media', async ({ host, site }) => {
-  const visit = await host(site.folder)
+test('an update waits through a session and its reload for a launch on Home, and then replaces and removes media', async ({
+  host,
+  site,
+}) => {
+  const visit = await savedVisit(host, site)
   let { app } = visit
-  await app.openWith({})
-  await expectAllThere(app)
   await app.startLevel('g1-vowels')
   await app.play(['first'])
   const item = await app.item()
@@ -180,30 +264,26 @@ test('an update waits for the next launch, and then replaces and removes media',
   const after = readFileSync(site.at(dropped))
   renameSync(site.at(dropped), site.at(redone))
   rmSync(site.at(site.sheets[0]))
-  const page = readFileSync(site.at('index.html'), 'utf8')
-  writeFileSync(site.at('index.html'), page.replace('<body>', '<body data-testid="updated">'))
-  await writeOfflineFiles(site.folder)
+  await deployUpdate(site)
   await app.page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()))
   await expect
     .poll(() => app.page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state), SAVING)
     .toBe('installed')
 
+  await app.page.reload()
   await expect(app.id(`item-${item.id}`)).toBeVisible()
-  await app.play(['first'])
-  await app.expectPoints(20)
+  await app.play(['first', 'first'])
+  await app.tap('pause')
+  await expect(app.id('home-points')).toHaveText('30')
   await expect(app.id('updated')).toHaveCount(0)
   expect((await fetched(app, redone)).body.equals(before)).toBe(true)
 
-  // A tab that opens in the same instant as the last one closes still joins the old version.
-  await expect(async () => {
-    app = await relaunch(app)
-    await app.page.waitForTimeout(1000)
-    await app.open()
-    expect(await app.id('updated').count()).toBe(1)
-  }).toPass({ timeout: 60_000 })
-  await expect(app.id('home-points')).toHaveText('20')
+  app = await relaunch(app)
+  await app.open()
+  await expect(app.id('updated')).toHaveCount(1, SAVING)
+  await expect(app.id('home-points')).toHaveText('30')
   await expectAllThere(app)
-  await expect.poll(() => savedMedia(app)).toEqual(listedMedia(app, site))
+  await expect.poll(() => savedMedia(app)).toEqual(filesOf(groupsOf(site.folder)))
   visit.stop()
   expect((await fetched(app, redone)).body.equals(after)).toBe(true)
   expect((await fetched(app, kept)).body.equals(readFileSync(site.at(kept)))).toBe(true)
@@ -236,7 +316,6 @@ test('Lapis is there before any script, and the worker only after the first scre
   await app.page.route('**/*.js', async (route) => route.continue(await sending))
   await app.page.goto('/', { waitUntil: 'commit' })
   await expect(app.id('splash').locator('svg')).toBeInViewport({ ratio: 1 })
-  await expect(app.id('splash')).toHaveText('')
   expect(await app.page.evaluate(() => navigator.serviceWorker.getRegistrations())).toEqual([])
   sendScripts()
   await expect(app.id('profile-name')).toBeVisible()

@@ -2,14 +2,16 @@ import { ITEM_TYPES, type Grade, type Item, type Level } from '@lapis/curriculum
 import {
   dealSession,
   drawItems,
-  Keeper,
+  NOTHING_SAVED,
+  Persistence,
   solutionOf,
   tapsFor,
   type KeyValueStore,
+  type Learner,
   type LearnerEvent,
   type Move,
   type Session,
-  type Settings,
+  type Preferences,
 } from '@lapis/rules'
 import { randomUUID } from 'node:crypto'
 import { items, topics } from './content'
@@ -21,52 +23,62 @@ export interface Play {
     grade?: Grade
     /** Levels finished with three stars. */
     played?: [topicId: string, level: Level][]
+    /** What a simulated child has stored, to be this child's own. */
+    learner?: Learner
     /** The items of a session that has just begun. */
     session?: Item[]
     /** The demonstrations are still to be seen. */
     demos?: boolean
   }[]
-  settings?: Partial<Settings>
+  /** Every child's. */
+  settings?: Partial<Preferences>
 }
 
 /** What a device would have stored after this much play, made by the real rules. */
 export async function storedAfter({ profiles = [{}], settings = {} }: Play): Promise<Record<string, string>> {
   const stored = new Map<string, string>()
   const store: KeyValueStore = {
-    get: async (key) => stored.get(key) ?? null,
+    readAll: async () => new Map(stored),
     set: async (key, value) => void stored.set(key, value),
-    remove: async (key) => void stored.delete(key),
+    remove: async (keys) => keys.forEach((key) => stored.delete(key)),
   }
-  const occasion = { at: '2020-01-01T10:00:00.000Z', date: '2020-01-01', topics, newId: randomUUID }
-  const keeper = new Keeper(
+  const context = { at: '2020-01-01T10:00:00.000Z', date: '2020-01-01', topics, newId: randomUUID }
+  let saved = NOTHING_SAVED
+  const persistence = new Persistence(
     store,
-    () => occasion,
-    () => {},
+    () => context,
+    (state) => (saved = state.saved),
   )
-  await keeper.sync()
+  await persistence.sync()
   for (const [
     index,
-    { name = 'Gio', grade = 1, played = [], session, demos = false },
+    { name = 'Gio', grade = 1, played = [], learner, session, demos = false },
   ] of profiles.entries()) {
     const profileId = `profile-${index}`
-    const send = (event: LearnerEvent): void => void keeper.dispatch({ ...event, profileId })
+    const send = (event: LearnerEvent): void => void persistence.dispatch({ ...event, profileId })
     const start = (drawn: Item[]): Session => {
       const { topicId, level } = drawn[0]!
-      const plan = { id: randomUUID(), profileId, kind: 'topic', topicId, level, grade: null } as const
+      const plan = { id: randomUUID(), profileId, kind: 'topic', topicId, level } as const
       const dealt = dealSession(plan, drawn, Math.random)
       send({ type: 'sessionStarted', session: dealt })
       return dealt
     }
-    keeper.dispatch({
+    persistence.dispatch({
       type: 'profileCreated',
       id: profileId,
       fields: { name, avatarColor: index, startGrade: grade },
     })
+    if (learner) {
+      const own = JSON.stringify(learner, (key, value) => (key === 'profileId' ? profileId : value))
+      const profile = saved.profiles.at(-1)!
+      persistence.dispatch({ type: 'childrenRestored', children: [{ profile, learner: JSON.parse(own) }] })
+    }
+    send({ type: 'preferencesChanged', changes: { autoRead: false, ...settings } })
     if (!demos) ITEM_TYPES.forEach((itemType) => send({ type: 'demoSeen', itemType }))
     for (const [topicId, level] of played) {
       const drawn = drawItems(
         items.filter((item) => item.topicId === topicId && item.level === level),
-        [],
+        undefined,
         Math.random,
       )
       const { id: sessionId, itemIds } = start(drawn)
@@ -77,6 +89,7 @@ export async function storedAfter({ profiles = [{}], settings = {} }: Play): Pro
     }
     if (session) start(session)
   }
-  await keeper.dispatch({ type: 'settingsChanged', changes: { autoRead: false, ...settings } })
+  if (profiles.length === 0) persistence.dispatch({ type: 'settingsChanged', changes: settings })
+  await persistence.sync()
   return Object.fromEntries(stored)
 }

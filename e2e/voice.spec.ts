@@ -1,9 +1,9 @@
-import { cardSpeech, clipName, promptSpeech } from '@lapis/curriculum'
+import { asksToListen, clipName, clueSpeech, promptSpeech } from '@lapis/curriculum'
 import { solutionOf } from '@lapis/rules'
 import { expect, test } from './app'
-import { items, strings, topics, wrongPlacement } from './content'
+import { items, lessons, strings, topics, wrongPlacement } from './content'
 
-const VOWELS_CARD = cardSpeech(topics.find(({ id }) => id === 'g1-vowels'))
+const VOWELS_CARD = topics.find(({ id }) => id === 'g1-vowels').explanationIt
 const [pictured] = items.filter(({ topicId, type }) => topicId === 'g1-vowels' && type === 'choice')
 
 /** Notes each sound that really starts, and the most that ever play together. */
@@ -53,8 +53,13 @@ test('with auto-read, Lapis reads a whole grade 1 session by himself', async ({ 
   await page.addInitScript(listenIn, 8)
   await app.openWith({ settings: { autoRead: true } }, '/grade/1')
   await app.tap('stone-g1-vowels')
-  await expectHeard(page, clips(strings.it['lapis.topic']))
+  await expectHeard(page, clips(VOWELS_CARD, strings.it['lapis.topic']))
   await app.tap('level-1')
+  const [first] = lessons.find(({ topicId }) => topicId === 'g1-vowels').steps
+  await expectHeard(
+    page,
+    clips(strings.it['lapis.lesson.start'], first.sayIt, ...[first.aloudIt ?? []].flat()),
+  )
   for (let index = 0; index < 5; index++) {
     const item = await app.item()
     const choose = async (placed) => {
@@ -69,14 +74,26 @@ test('with auto-read, Lapis reads a whole grade 1 session by himself', async ({ 
     const wrong = wrongPlacement(item)
     await choose(wrong)
     const hintKey = item.wrongHints?.[item.options[wrong.indexOf(0)]] ?? item.hintKey
-    await expectHeard(page, clips(...(await italianFor(app, 'lead')), strings.it[hintKey]))
+    await expectHeard(
+      page,
+      clips(
+        ...(await italianFor(app, 'lead')),
+        strings.it[hintKey],
+        ...(asksToListen(strings.it[hintKey]) ? [promptSpeech(item)] : []),
+      ),
+    )
     await choose(solutionOf(item))
     await expectHeard(page, ['right', ...clips(...(await italianFor(app, 'praise')), item.explanationIt)])
     await app.tap('next')
   }
   await expectHeard(page, [
     'finished',
-    ...clips(strings.it['lapis.result.corrected'], VOWELS_CARD, strings.it['lapis.result.again']),
+    ...clips(
+      strings.it['lapis.result.corrected'],
+      VOWELS_CARD,
+      strings.it['lapis.step.again'],
+      strings.it['lapis.home.start'],
+    ),
   ])
 })
 
@@ -94,7 +111,7 @@ test('without auto-read, options and hints are spoken only once the speaker has 
   await app.tap('option-1')
   await expectHeard(page, clips(pictured.options[1]))
   await app.tap('guide')
-  await expectHeard(page, clips(strings.it[pictured.hintKey]))
+  await expectHeard(page, clips(strings.it[pictured.hintKey], promptSpeech(pictured)))
   await app.tap(`option-${solutionOf(pictured).indexOf(0)}`)
   await expectHeard(page, clips(pictured.answer))
   // Pressed at once after Check, the speaker is not cut off by the verdict's own sound.
@@ -104,6 +121,72 @@ test('without auto-read, options and hints are spoken only once the speaker has 
   await app.expectPoints(10)
 })
 
+test('with auto-read off, a word that he says to listen to, a sounded clue and a tapped picture are still heard', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(listenIn, 8)
+  await app.openWith({ profiles: [{ session: [pictured] }] }, '/session')
+  expect(strings.it[pictured.hintKey]).toMatch(/ascolta/i)
+  await app.tap('guide')
+  await expectHeard(page, clips(promptSpeech(pictured)))
+  await app.tap('guide')
+  await expectHeard(page, clips(clueSpeech(pictured)))
+  await app.tap('prompt')
+  await expectHeard(page, clips(promptSpeech(pictured)))
+})
+
+test('Continue after a hint says the question too', async ({ app, page }) => {
+  await page.addInitScript(listenIn, 8)
+  await app.openWith({ profiles: [{ session: [pictured] }], settings: { autoRead: true } }, '/session')
+  await app.tap('guide', 'pause')
+  await app.open('/session')
+  await expectHeard(
+    page,
+    clips(strings.it[pictured.instructionKey], promptSpeech(pictured), strings.it[pictured.hintKey]),
+  )
+})
+
+test('the word being said is marked, in order; with animations off the whole text is', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.marked = []
+    new MutationObserver(() => {
+      const word = document.querySelector('[data-testid="reading"]')?.textContent
+      if (word && window.marked.at(-1) !== word) window.marked.push(word)
+    }).observe(document, { subtree: true, childList: true, characterData: true })
+  })
+  for (const animations of [true, false]) {
+    await app.openWith({ settings: { animations } }, '/topic/g1-vowels')
+    await app.tap('listen')
+    await expect(app.id('reading')).toBeVisible()
+    await expect(app.id('listen')).toHaveText('Listen')
+    const marked = await page.evaluate(() => window.marked)
+    if (!animations) expect(marked).toEqual([VOWELS_CARD])
+    // A busy machine may draw two short words in one frame.
+    else
+      expect(VOWELS_CARD).toMatch(
+        new RegExp(`^${marked.map((word) => word.replace('.', '\\.')).join('.*')}$`),
+      )
+    expect(marked.length > 8).toBe(animations)
+    await expect(app.id('reading')).toHaveCount(0)
+  }
+})
+
+test('the slower voice keeps its pitch', async ({ app, page }) => {
+  await page.addInitScript(() => {
+    const { play } = HTMLMediaElement.prototype
+    HTMLMediaElement.prototype.play = function () {
+      return play.call(this).then(() => (window.played = [this.playbackRate, this.preservesPitch]))
+    }
+  })
+  await app.openWith({ settings: { voiceSpeed: 'slow' } }, '/topic/g1-vowels')
+  await app.tap('listen')
+  await expect.poll(() => page.evaluate(() => window.played)).toEqual([0.8, true])
+})
+
 test('quick taps never overlap two clips, any can be stopped, and leaving stops it', async ({
   app,
   page,
@@ -111,6 +194,8 @@ test('quick taps never overlap two clips, any can be stopped, and leaving stops 
   await page.addInitScript(listenIn, 0.5)
   await app.openWith({ profiles: [{ session: [pictured] }], settings: { autoRead: true } }, '/session')
   await app.tap('option-0', 'option-1', 'guide', 'option-0', 'speaker', 'option-1', 'guide')
+  // The hint takes over from the tile's clip a moment after the tap.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 100)))
   await expect(app.id('speaker')).toHaveAccessibleName('Stop the voice')
   await app.tap('speaker')
   expect(await page.evaluate(() => [window.mostAtOnce, window.sounding()])).toEqual([1, 0])

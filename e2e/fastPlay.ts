@@ -4,12 +4,19 @@ import { solutionOf } from '@lapis/rules'
 import { motion } from '@lapis/theme'
 import { pressesOf } from './content'
 
-/** An init script that ends the double-tap guard at once. */
-export const hurry = `{
+/** An init script that ends the double-tap guard at once, or holds it from `holdGuard` until `releaseGuard`. */
+export const fastPlay = `{
   const wait = window.setTimeout
-  window.setTimeout = (run, ms, ...rest) => wait(run, ms === ${motion.settle} ? 0 : ms, ...rest)
+  let held = null
+  window.holdGuard = () => (held = [])
+  window.releaseGuard = () => {
+    held?.forEach((run) => run())
+    held = null
+  }
+  window.setTimeout = (run, ms, ...rest) =>
+    ms === ${motion.doubleTap} && held ? void held.push(run) : wait(run, ms === ${motion.doubleTap} ? 0 : ms, ...rest)
   window.press = async (id) => {
-    const find = () => document.querySelector('[data-testid="' + id + '"]:not([disabled])')
+    const find = () => document.querySelector('[data-testid="' + id + '"]:not([aria-disabled])')
     const pause = () => new Promise((resolve) => {
       const { port1, port2 } = new MessageChannel()
       port1.onmessage = () => resolve(port1.close())
@@ -35,6 +42,7 @@ export function tapPlans(items: Item[]): Record<string, string[]> {
 export async function playInPage(plans: Record<string, string[]>): Promise<void> {
   while (!document.querySelector('[data-testid="result-points"]')) {
     await press('zone-answers')
+    if (document.querySelector('[data-testid="lesson"]')) await press('lesson-skip')
     const id = document
       .querySelector<HTMLElement>('[data-testid^="item-"]')!
       .dataset.testid!.slice('item-'.length)
