@@ -19,11 +19,13 @@ import type { Measurable } from './primitiveProps'
 import { View } from './primitives'
 import { Viewport, type Extent, type ViewportHandle } from './Viewport'
 
+type End = 'top' | 'bottom'
+
 export interface ScrollHandle {
   scrollTo(y: number): void
   scrollBy(distance: number): void
-  /** Scrolls as little as it takes for a view inside to be seen, with its top first. */
-  reveal(view: Measurable): void
+  /** Scrolls as little as it takes for a view inside to be seen. Of one that is too high, `first` is shown. */
+  reveal(view: Measurable, first: End): void
 }
 
 interface Props {
@@ -46,12 +48,13 @@ export function useScrollArea(): ScrollHandle | undefined {
   return area?.scrolls ? area.handle : undefined
 }
 
-/** Brings a view into sight when `wanted` turns true. */
-export function useReveal(view: RefObject<Measurable | null>, wanted: boolean): void {
+/** Brings a view into sight when `wanted` turns true, and again if the screen is turned or the text resized. */
+export function useReveal(view: RefObject<Measurable | null>, wanted: boolean, first: End = 'top'): void {
   const area = useScrollArea()
+  const { width, font, textScale } = useAppearance()
   useEffect(() => {
-    if (wanted && view.current) area?.reveal(view.current)
-  }, [area, view, wanted])
+    if (wanted && view.current) area?.reveal(view.current, first)
+  }, [area, view, wanted, first, width, font, textScale])
 }
 
 export function Column({ className, children }: { className?: string; children: ReactNode }): ReactNode {
@@ -66,6 +69,8 @@ export function Column({ className, children }: { className?: string; children: 
 export function Scroll({ children, fitsContent = false, onScroll, ref }: Props): ReactNode {
   const frame = useRef<Measurable>(null)
   const view = useRef<ViewportHandle>(null)
+  // A scroll is reported late, so places in the content are measured from its start.
+  const start = useRef<Measurable>(null)
   const extent = useRef<Extent>({ offset: 0, visible: Infinity, content: 0 })
   const [cue, setCue] = useState<'down' | 'up' | null>(null)
   const scrolls = cue !== null
@@ -81,25 +86,29 @@ export function Scroll({ children, fitsContent = false, onScroll, ref }: Props):
       const to = Math.max(0, y)
       if (to === extent.current.offset) return
       guardEveryControl()
+      if (!animated) extent.current.offset = to
       view.current?.scrollTo(to, animated)
     }
     return {
       scrollTo: (y) => move(y, false),
       scrollBy: (distance) => move(extent.current.offset + distance, useSettings.getState().animations),
-      reveal: (target) => {
-        const [area, box] = [frame.current!.getBoundingClientRect(), target.getBoundingClientRect()]
-        const above = box.y - area.y - spacing[1]
-        const below = box.y + box.height - (area.y + area.height - sizes.scrollCue)
-        move(extent.current.offset + Math.min(above, Math.max(0, below)), false)
+      reveal: (target, first) => {
+        const { y, height } = target.getBoundingClientRect()
+        const top = y - start.current!.getBoundingClientRect().y
+        const visible = frame.current!.getBoundingClientRect().height - sizes.scrollCue
+        const showing = { top: top - spacing[1], bottom: top + height - visible }
+        const nearest = Math.min(showing.top, Math.max(showing.bottom, extent.current.offset))
+        move(showing.bottom > showing.top ? showing[first] : nearest, false)
       },
     }
   })
-  useImperativeHandle(ref, () => handle)
+  useImperativeHandle(ref, () => handle, [handle])
   const area = useMemo(() => ({ handle, scrolls }), [handle, scrolls])
   return (
     <View ref={frame} className={fitsContent ? 'shrink' : 'flex-1'}>
       {/* A page of text with no control in it must still scroll by keyboard. */}
       <Viewport ref={view} focusable={scrolls} fills={!fitsContent} onMeasure={measure}>
+        <View ref={start} />
         <ScrollContext value={area}>{children}</ScrollContext>
       </Viewport>
       {cue && (

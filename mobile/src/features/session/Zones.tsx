@@ -2,7 +2,7 @@ import type { Measurable } from '@/components/primitiveProps'
 import { View } from '@/components/primitives'
 import { Scroll, type ScrollHandle } from '@/components/Scroll'
 import { inLanguage, moveFocus } from '@/services/accessibility'
-import { useEffect, useRef, type ReactNode } from 'react'
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react'
 import type { Board } from './items/board'
 import { ITEM_VIEWS } from './items/views'
 
@@ -11,7 +11,8 @@ const ITALIAN = inLanguage('it', 'ltr')
 /** Scrolls what doesn't fit, from the top again for each new `page`. */
 export function ZoneScroll({ page, children }: { page: string; children: ReactNode }): ReactNode {
   const scroll = useRef<ScrollHandle>(null)
-  useEffect(() => scroll.current?.scrollTo(0), [page])
+  // This goes before the effects in which a part of the new page asks to be seen.
+  useLayoutEffect(() => scroll.current?.scrollTo(0), [page])
   return (
     <Scroll ref={scroll}>
       <View key={page} className="grow justify-center px-1.5" {...ITALIAN}>

@@ -2,7 +2,7 @@
 import { sizes } from '@lapis/theme'
 import { isScroll, linesOf } from './boxes'
 import { current } from './devices'
-import { ancestors, contains, descendants, hitTest, isWithin, rectOf, scrollIntoView } from './geometry'
+import { ancestors, centreOf, contains, descendants, hitTest, isWithin, rectOf, scrollIntoView } from './geometry'
 
 /** Rounding to pixels moves an edge by less than this. */
 export const SLACK = 1.5
@@ -104,7 +104,15 @@ function isOutOfReach(box) {
   return isWithin(box, cover) ? 'is cut off' : `lies under ${nameOf(control ?? cover)}`
 }
 
-const RULES = [leavesParent, textIsCut, hasNoRoom, isTooSmall, isOutOfReach]
+/** A child who can't read follows the hand, and won't scroll to look for it. */
+function handIsHidden(box) {
+  if (box.testID !== 'hand') return
+  const middle = centreOf(rectOf(box.children[0]))
+  const areas = ancestors(box).filter(isScroll)
+  if (!areas.every((area) => contains(rectOf(area), middle))) return 'is scrolled out of sight'
+}
+
+const RULES = [leavesParent, textIsCut, hasNoRoom, isTooSmall, isOutOfReach, handIsHidden]
 
 /** The faults of the frontmost layer: a dialog if there is one, or else the window. */
 export function faultsOf({ layers }) {

@@ -5,7 +5,6 @@ import { ItalianText } from '@/components/ItalianText'
 import { Picture } from '@/components/Picture'
 import type { Measurable } from '@/components/primitiveProps'
 import { View } from '@/components/primitives'
-import { useReveal } from '@/components/Scroll'
 import { Tappable } from '@/components/Tappable'
 import { useTranslation } from '@/i18n'
 import type { Item } from '@lapis/curriculum'
@@ -56,7 +55,6 @@ function GroupLabel(props: Props): ReactNode {
   const view = useRef<Measurable>(null)
   const hovered = useDropTarget(view, group)
   const pointedAt = isPointedAt(board, 'group', group)
-  useReveal(view, pointedAt)
   const label = board.item.groups![group]
   const picture = board.item.pictures?.[label]
   const { stacked, room } = labelLayout(look, board.item, label)

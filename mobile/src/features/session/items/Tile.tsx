@@ -102,7 +102,7 @@ export function Tile(props: Props): ReactNode {
   const text = board.item.options[option]!
   const pointedAt = isPointedAt(board, 'option', option)
   const view = useRef<Measurable>(null)
-  useReveal(view, pointedAt || state === (board.ended ? 'right' : 'tried'))
+  useReveal(view, state === (board.ended ? 'right' : 'tried'))
   const status = pointedAt
     ? t('lesson.target')
     : state && state !== 'chosen'
