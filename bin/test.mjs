@@ -16,5 +16,6 @@ step('npm run lint')
 step('npm run --silent voice:missing')
 step('jest')
 buildDist()
-step('tsx tools/build/phones.ts')
+// Phone builds must work on systems that allow far fewer open files than there are clips.
+step(`${process.platform === 'win32' ? '' : 'ulimit -n 1024 && '}tsx tools/build/phones.ts`)
 step('playwright test')

@@ -1,5 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativeWind } = require('nativewind/metro')
+const fs = require('node:fs/promises')
+const { limitFunction } = require('p-limit')
+
+// Metro reads all assets at once and Expo writes them so, but a program may not have as many files open as there are clips.
+for (const call of ['readFile', 'writeFile']) fs[call] = limitFunction(fs[call], { concurrency: 64 })
 
 const config = getDefaultConfig(__dirname)
 
