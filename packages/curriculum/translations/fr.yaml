@@ -31,8 +31,8 @@ g1-alphabet.hint.curves: 'Regarde chaque lettre. A-t-elle des courbes ? Sont-el
 g1-alphabet.hint.same-name: 'La majuscule et la minuscule ont le même nom. Touche les lettres et écoute leurs noms.'
 g1-alphabet.hint.look-alike: 'Des lettres se ressemblent, mais leurs noms sont différents. Touche-les et écoute.'
 g1-alphabet.hint.recite: "Dis l'alphabet italien et suis la rangée du doigt. Quelle lettre dis-tu sur la case ?"
-g1-alphabet.hint.too-early: "Cette lettre vient trop tôt. Dis l'alphabet et va un peu plus loin."
-g1-alphabet.hint.too-late: "Cette lettre vient trop tard. Dis l'alphabet et arrête-toi un peu avant."
+g1-alphabet.hint.too-early: "Cette lettre vient trop tôt. Dis l'alphabet italien et va un peu plus loin."
+g1-alphabet.hint.too-late: "Cette lettre vient trop tard. Dis l'alphabet italien et arrête-toi un peu avant."
 g1-alphabet.hint.compare-names: 'Dis le nom des deux lettres. Est-ce le même nom ou deux noms différents ?'
 g1-alphabet.hint.count-curves: 'Compte les courbes de chaque lettre. Les lettres identiques en ont le même nombre.'
 g1-alphabet.hint.first-letter: 'Regarde seulement la première lettre de chaque mot. Compare-la aux lettres des groupes.'
@@ -246,11 +246,11 @@ g2-time.hint.future: 'Le futur dit ce qui arrivera plus tard, comme «io canter�
 g2-time.hint.done-or-not: 'Regarde le verbe. Dit-il une chose déjà arrivée ou une chose qui doit encore arriver ?'
 g2-time.hint.yesterday: '«Ieri» va avec ce qui est déjà arrivé. Regarde le verbe : est-ce déjà arrivé ?'
 g2-time.hint.tomorrow: "«Domani» n'est pas encore là. Regarde le verbe : cela doit-il encore arriver ?"
-g2-time.hint.compare-io: 'Le verbe ressemble à «cantavo» (hier), «canto» (maintenant) ou «canterò» (demain) ?'
-g2-time.hint.compare-tu: 'Le verbe ressemble à «hai cantato» (hier), «canti» (maintenant) ou «canterai» (demain) ?'
-g2-time.hint.compare-lei: 'Le verbe ressemble à «rideva» (hier), «ride» (maintenant) ou «riderà» (demain) ?'
-g2-time.hint.compare-noi: 'Le verbe ressemble à «cantavamo» (hier), «cantiamo» (maintenant) ou «canteremo» (demain) ?'
-g2-time.hint.compare-loro: 'Le verbe ressemble à «cantavano» (hier), «cantano» (maintenant) ou «canteranno» (demain) ?'
+g2-time.hint.compare-io: 'Le verbe ressemble à «ieri cantavo» (hier), «adesso canto» (maintenant) ou «domani canterò» (demain) ?'
+g2-time.hint.compare-tu: 'Le verbe ressemble à «ieri hai cantato» (hier), «adesso canti» (maintenant) ou «domani canterai» (demain) ?'
+g2-time.hint.compare-lei: 'Le verbe ressemble à «ieri rideva» (hier), «adesso ride» (maintenant) ou «domani riderà» (demain) ?'
+g2-time.hint.compare-noi: 'Le verbe ressemble à «ieri cantavamo» (hier), «adesso cantiamo» (maintenant) ou «domani canteremo» (demain) ?'
+g2-time.hint.compare-loro: 'Le verbe ressemble à «ieri cantavano» (hier), «adesso cantano» (maintenant) ou «domani canteranno» (demain) ?'
 g2-time.hint.try-ieri: 'Essaie chaque verbe avec «ieri» (hier). Si cela se dit, il est au passé.'
 g2-time.hint.future-ending: 'Regarde comment finit chaque verbe. Le futur a un R vers la fin, comme «canterò».'
 g2-time.hint.happening-now: 'Lis un verbe à la fois. Lequel dit une chose qui se passe en ce moment ?'
@@ -560,8 +560,8 @@ g3-collective.hint.sentence-single: "Dans cette phrase, le nom désigne un seul 
 g3-collective.hint.made-of: 'Pense à chaque groupe : de qui ou de quoi est-il formé ?'
 g3-altered.title: 'Les noms modifiés'
 g3-altered.hint.ending: 'Regarde la fin du nom : elle dit comment est la chose.'
-g3-altered.hint.small: '«-ino» et «-ina» forment le «diminutivo» : ils désignent une chose petite.'
-g3-altered.hint.big: "«-one» et «-ona» forment l'«accrescitivo» : ils désignent une chose grande."
+g3-altered.hint.small: '«-ino» et «-ina» forment le «diminutivo» : ils désignent quelque chose de petit.'
+g3-altered.hint.big: "«-one» et «-ona» forment l'«accrescitivo» : ils désignent quelque chose de grand."
 g3-altered.hint.fond: '«-uccio» et «-uccia» forment le «vezzeggiativo» : ils désignent une chose aimée et mignonne.'
 g3-altered.hint.bad: '«-accio» et «-accia» forment le «dispregiativo» : ils désignent une chose vilaine.'
 g3-altered.hint.same-thing: 'Enlève la fin et cherche le nom de base. Parle-t-on encore de la même chose ?'
@@ -671,7 +671,7 @@ g3-spelling-syllables.hint.word-start: 'Des consonnes voisines restent unies seu
 g3-spelling-syllables.hint.vowels-apart: 'Quand les voyelles A, E, O sont côte à côte, elles vont dans des syllabes différentes.'
 g3-spelling-syllables.hint.vowels-together: 'I et U restent avec la voyelle voisine, si tu les dis en une seule fois.'
 g3-spelling-syllables.hint.next-vowel: 'Une consonne est dans la même syllabe que la voyelle qui vient juste après.'
-g3-spelling-syllables.hint.can-start: 'Les consonnes voisines peuvent commencer un mot ? Alors elles commencent la syllabe ensemble.'
+g3-spelling-syllables.hint.can-start: 'Les consonnes voisines peuvent commencer un mot italien ? Alors elles commencent la syllabe ensemble.'
 g3-spelling-syllables.hint.two-vowels: "Deux voyelles voisines restent souvent ensemble si l'une est I ou U. Sinon, elles se séparent."
 g3-spelling-syllables.hint.apart-then-consonants: 'A, E, O voisines se séparent. Ici, les consonnes vont avec la voyelle qui les suit.'
 g3-spelling-syllables.hint.split-and-join: "Les doubles et CQ se séparent. Deux voyelles dites d'un seul coup restent ensemble."
@@ -686,7 +686,7 @@ g3-direct-speech.hint.speaker: 'Cherche le verbe en dehors des guillemets. Qui f
 g3-direct-speech.hint.listener: 'Tu as choisi la personne qui écoute. Cherche qui dit les mots entre guillemets.'
 g3-direct-speech.hint.inside: 'Ce nom est entre les guillemets : il fait partie des mots qui sont dits.'
 g3-direct-speech.hint.spoken: "Cherche où les guillemets s'ouvrent et se ferment. Lis seulement entre les deux."
-g3-direct-speech.hint.outside: 'Les mots du personnage vont entre guillemets. Les mots de qui raconte vont en dehors.'
+g3-direct-speech.hint.outside: 'Les mots du personnage vont entre guillemets. Les mots de celui qui raconte vont en dehors.'
 g3-direct-speech.hint.pair: 'Les guillemets («virgolette») vont par deux : un avant les mots dits, un après.'
 g3-direct-speech.hint.question: "Cherche s'il y a une question et où elle finit. Le point d'interrogation va seulement là."
 g3-direct-speech.hint.tells-or-asks: 'Lis les paroles : le personnage raconte-t-il quelque chose ou veut-il savoir quelque chose ?'
@@ -780,7 +780,7 @@ g4-conjunctions.hint.cause: "Après «perché» vient la cause, la raison d'un f
 g4-conjunctions.hint.result: "Après «quindi» vient la conséquence d'un fait. Ici, le lien est différent."
 g4-conjunctions.hint.condition: 'Après «se» vient une condition, qui peut se réaliser ou non. Ici, le lien est différent.'
 g4-conjunctions.hint.both-or-one: 'Pense aux deux mots à relier : les deux sont-ils valables, ou un seul ?'
-g4-conjunctions.hint.preposition: 'Tu as choisi une préposition, comme «da», «per». Cherche un autre mot qui relie.'
+g4-conjunctions.hint.preposition: 'Tu as choisi une préposition, comme «da». Cherche un autre mot qui relie.'
 g4-conjunctions.hint.try-era: "Essaie de dire «era» à la place de «è». Si ça marche, c'est un verbe."
 g4-conjunctions.hint.however: '«Però» oppose deux idées. Ici, le lien est différent.'
 g4-conjunctions.hint.since: "Après «poiché» vient la cause, la raison d'un fait. Ici, le lien est différent."
@@ -812,7 +812,7 @@ g4-degrees.hint.named-degree: 'Lis quel «comparativo» il faut. La qualité doi
 g4-degrees.hint.each-option: 'Explique chaque réponse avec des mots simples : utilise «più» ou «molto» et un adjectif.'
 g4-degrees.hint.agreement: "Le superlatif s'accorde avec le nom. Ici, le nom est-il masculin ou féminin ?"
 g4-degrees.hint.no-comparison: 'Cette forme est un «superlativo assoluto» et ne compare pas. Ici, il faut comparer.'
-g4-degrees.hint.other-comparative: "Cet adjectif a un autre comparatif. Pense à ce qu'est un «fratello maggiore»."
+g4-degrees.hint.other-comparative: "Cet adjectif a un autre comparatif. Pense à ce qu'est un frère «maggiore»."
 g4-degrees.hint.two-terms: 'Le comparatif compare seulement deux choses. Ici, y en a-t-il deux ou tout un groupe ?'
 g4-degrees.hint.compare-with: "Cherche une comparaison. S'il y en a une, est-elle entre deux termes ou avec tout un groupe ?"
 g4-degrees.hint.group-or-not: "Un seul des deux superlatifs compare avec un groupe. Cherche s'il y a un groupe."
@@ -853,7 +853,7 @@ g4-moods.hint.purpose: 'Le verbe exprime-t-il un fait certain, un espoir, un ord
 g4-moods.hint.indicative: "L'«indicativo» dit un fait certain, comme «amo» ou «amerò». Ici, il faut un autre mode."
 g4-moods.hint.conditional: 'Le «condizionale» dit ce qui arriverait, comme «amerei». Ici, il faut un autre mode.'
 g4-moods.hint.subjunctive: 'Le «congiuntivo» dit un doute, un espoir ou une condition avec «se». Et ce verbe ?'
-g4-moods.hint.imperative: "L'«imperativo» donne un ordre ou un conseil à qui écoute. Ici, il faut un autre mode."
+g4-moods.hint.imperative: "L'«imperativo» donne un ordre ou un conseil à celui qui écoute. Ici, il faut un autre mode."
 g4-moods.hint.person: "Le mode est bon, mais le verbe va avec un autre sujet. Regarde qui fait l'action."
 g4-moods.hint.ending: 'Regarde comment finit chaque verbe. Repense aux terminaisons du «condizionale».'
 g4-moods.hint.consequence: "Le «congiuntivo» va dans la partie avec «se». L'autre partie dit ce qui arriverait."
@@ -927,8 +927,8 @@ g4-word-meanings.hint.wider: 'Ce mot est général, mais il y en a ici un encore
 g4-indirect-objects.title: 'Les compléments indirects'
 g4-indirect-objects.instruction.tap-where: 'Touche la partie qui dit où.'
 g4-indirect-objects.instruction.tap-when: 'Touche la partie qui dit quand.'
-g4-indirect-objects.instruction.tap-whose: 'Touche la partie qui dit de qui.'
-g4-indirect-objects.instruction.tap-to-whom: 'Touche la partie qui dit à qui.'
+g4-indirect-objects.instruction.tap-whose: 'Touche la partie qui dit de qui («di chi»).'
+g4-indirect-objects.instruction.tap-to-whom: 'Touche la partie qui dit à qui («a chi»).'
 g4-indirect-objects.instruction.tap-with-whom: 'Touche la partie qui dit avec qui.'
 g4-indirect-objects.instruction.tap-means: 'Touche le «complemento di mezzo».'
 g4-indirect-objects.instruction.tap-cause: 'Touche le «complemento di causa».'
@@ -1016,7 +1016,7 @@ g5-interrogative.hint.end-mark: 'Regarde le signe à la fin. La phrase demande q
 g5-interrogative.hint.asks-or-exclaims: 'Une question finit par «?» et attend une réponse. Une exclamation finit par «!».'
 g5-interrogative.hint.unknown: "Cherche le mot qui remplace ce qu'on veut savoir."
 g5-interrogative.hint.read-reply: 'Lis la réponse. Puis cherche le pronom qui demande justement cette information.'
-g5-interrogative.hint.person-or-thing: 'Cette question demande une personne ou une chose ? Compare avec la réponse.'
+g5-interrogative.hint.person-or-thing: "Cette question parle-t-elle d'une personne ou d'une chose ? Compare avec la réponse."
 g5-interrogative.hint.amount-or-choice: 'Cette question demande une quantité ou un choix ? Compare avec la réponse.'
 g5-interrogative.hint.next-word: "Regarde le premier mot. S'il accompagne un nom, c'est un adjectif, sinon un pronom."
 g5-interrogative.hint.alone-or-with-noun: "L'adjectif accompagne un nom. Le pronom est seul, à la place du nom."
@@ -1175,10 +1175,10 @@ g5-suffixes.hint.person-or-place: 'Demande-toi ce que désigne chaque mot : une 
 g5-suffixes.hint.person: '«-aio», «-ista» et «-iere» désignent souvent la personne qui fait un métier.'
 g5-suffixes.hint.place: '«-eria» désigne souvent un lieu, comme un magasin ou un atelier.'
 g5-suffixes.hint.which-class: "Essaie chaque réponse dans la phrase. Le suffixe t'indique la nature du mot."
-g5-suffixes.hint.not-person: 'Ce mot ne désigne pas une personne. Pense à la fin des noms de métiers.'
+g5-suffixes.hint.not-person: 'Ce mot ne désigne pas une personne. Pense à la fin des noms de métiers en italien.'
 g5-suffixes.hint.each-suffix: 'Regarde chaque suffixe et pense à des mots qui finissent ainsi. Quelle est leur nature ?'
 g5-suffixes.hint.names-or-describes: "Essaie chaque mot : est-ce le nom d'une chose, ou dit-il comment est une chose ?"
-g5-suffixes.hint.job-ending: "Il faut un nom de métier. Pense à la fin d'autres noms de métiers."
+g5-suffixes.hint.job-ending: "Il faut un nom de métier. Pense à la fin d'autres noms de métiers en italien."
 g5-suffixes.hint.find-job: "Cherche un mot qui désigne une personne et vient d'un autre mot de la phrase."
 g5-suffixes.hint.not-job: 'Ici, ce suffixe ne forme pas un nom de métier. Essaie avec un autre.'
 g5-suffixes.hint.who-or-where: 'Faut-il ici une personne ou un lieu ? Pense à des mots qui finissent comme les réponses.'
@@ -1218,7 +1218,7 @@ g5-word-classes.hint.time: 'Essaie de mettre la phrase au passé. Ce mot change-
 g5-word-classes.hint.leans: 'Regarde à quoi le mot se rattache : accompagne-t-il un nom ou un verbe ?'
 g5-word-classes.hint.example: 'Pense à un mot de chaque sorte. Ce mot peut-il changer de forme ?'
 g5-word-classes.hint.article: "Regarde ce qui vient avant ce mot : y a-t-il un article qui l'accompagne ?"
-g5-word-classes.hint.how: 'Un adverbe accompagne le verbe. Dans quelle phrase le mot dit-il comment ?'
+g5-word-classes.hint.how: 'Un adverbe accompagne le verbe. Dans quelle phrase le mot dit-il «in che modo» (comment) ?'
 g5-word-classes.hint.not-noun: 'Ce mot est un verbe. Tu cherches un nom.'
 g5-word-classes.hint.prepositions: 'Répète les prépositions : «di, a, da, in, con, su, per, tra, fra». Ce mot en fait-il partie ?'
 g5-word-classes.hint.plural-sentence: 'Mets toute la phrase au pluriel. Quel mot ne change pas ?'
@@ -1294,7 +1294,7 @@ g5-minimal-sentence.hint.missing: "Cherche l'action et qui la fait : il faut le
 g5-minimal-sentence.hint.stop: 'Dis seulement le sujet et le verbe, puis arrête-toi. Reste-t-il une question sans réponse ?'
 g5-minimal-sentence.hint.not-complement: 'Le sujet et le prédicat ne sont pas des compléments. Regarde les autres morceaux.'
 g5-minimal-sentence.hint.order: "Le prédicat est le verbe. Le sujet fait l'action et peut aussi être après le verbe."
-g5-minimal-sentence.hint.agree: "Mets le verbe du singulier au pluriel, ou l'inverse : le sujet change avec lui."
+g5-minimal-sentence.hint.agree: "Passe le verbe du singulier au pluriel, ou l'inverse : le sujet change avec lui."
 g5-minimal-sentence.hint.anything-else: 'Trouve le sujet et le prédicat. La phrase donne-t-elle aussi une information en plus ?'
 g5-minimal-sentence.hint.what-is-left: "Trouve d'abord le prédicat et le sujet. Puis regarde ce qui reste dans la phrase."
 g5-minimal-sentence.hint.keep-core: "Cherche l'action et qui la fait. Laisse de côté toute information en plus."
@@ -1321,7 +1321,7 @@ g5-logical-analysis.hint.before-or-after: "Le sujet peut être avant ou après l
 g5-logical-analysis.hint.who-acts: "Trouve le verbe. Puis demande-toi : qui fait l'action ?"
 g5-logical-analysis.hint.find-object: "Trouve le verbe et qui fait l'action. Puis cherche qui ou ce qui la subit."
 g5-logical-analysis.hint.find-means: "Le «complemento di mezzo» dit quel outil sert à faire l'action."
-g5-logical-analysis.hint.find-recipient: 'Trouve le verbe. Quelle partie répond à la question : à qui ?'
+g5-logical-analysis.hint.find-recipient: 'Trouve le verbe. Quelle partie répond à la question «a chi» (à qui) ?'
 g5-logical-analysis.hint.place-or-time: 'Lis une carte à la fois : dit-elle où ou quand ?'
 g5-logical-analysis.hint.is-subject: "Cette partie dit qui fait l'action : c'est le sujet."
 g5-logical-analysis.hint.is-object: "Cette partie dit ce qui subit l'action : c'est le complément d'objet direct."
@@ -1329,6 +1329,6 @@ g5-logical-analysis.hint.is-place: "Cette partie dit où : c'est un «complement
 g5-logical-analysis.hint.is-time: "Cette partie dit quand : c'est un «complemento di tempo»."
 g5-logical-analysis.hint.place-test: '«Luogo» dit où. La partie entre guillemets indique-t-elle un lieu ?'
 g5-logical-analysis.hint.time-test: '«Tempo» dit quand. La partie entre guillemets indique-t-elle un moment ?'
-g5-logical-analysis.hint.recipient-test: '«Termine» dit à qui. La partie entre guillemets le dit-elle ?'
+g5-logical-analysis.hint.recipient-test: '«Termine» dit «a chi» (à qui on donne). La partie entre guillemets le dit-elle ?'
 g5-logical-analysis.hint.object-test: "L'objet direct n'a pas de préposition. Comment commence la partie entre guillemets ?"
 g5-logical-analysis.hint.cause-test: '«Causa» dit pourquoi. La partie entre guillemets indique-t-elle une raison ?'
