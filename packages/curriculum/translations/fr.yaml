@@ -188,7 +188,7 @@ g2-articles.title: 'Les articles'
 g2-articles.instruction.gap-article: 'Mets le bon article dans la case.'
 g2-articles.instruction.gap-definite: "Mets l'article défini dans la case."
 g2-articles.instruction.gap-indefinite: "Mets l'article indéfini dans la case."
-g2-articles.hint.look-at-noun: 'Regarde le nom : comment commence-t-il ? Masculin ou féminin ? Un seul ou plusieurs ?'
+g2-articles.hint.look-at-noun: 'Regarde le nom italien : comment commence-t-il ? Masculin ou féminin ? Un seul ou plusieurs ?'
 g2-articles.hint.special-start: "Regarde le début du nom : avec Z, GN ou S plus consonne, l'article masculin change."
 g2-articles.hint.plain-start: '«Lo» et «uno» vont devant Z, GN ou S plus consonne. Comment commence le nom ?'
 g2-articles.hint.vowel-start: "L'article dépend du début du nom. Est-ce une voyelle ou une consonne ?"
@@ -219,7 +219,7 @@ g2-adjectives.hint.is-noun: 'Ce mot est un nom : il dit qui ou quoi. Toi, cherc
 g2-adjectives.hint.is-action: 'Ce mot dit une action. Toi, cherche une qualité.'
 g2-adjectives.hint.opposite: "Cette qualité dit le contraire. Regarde l'image : comment est-ce en vrai ?"
 g2-adjectives.hint.agree: "Regarde le nom et son article. L'adjectif doit s'accorder avec eux."
-g2-adjectives.hint.gender: 'Regarde le nom et son article : est-il masculin ou féminin ?'
+g2-adjectives.hint.gender: 'Regarde le nom italien et son article : est-il masculin ou féminin ?'
 g2-adjectives.hint.number: 'Regarde le nom et son article : un seul ou plusieurs ?'
 g2-adjectives.hint.noun-or-quality: "Le nom désigne une personne, un animal ou une chose. L'adjectif dit comment ils sont."
 g2-adjectives.hint.no-quality: "Ce petit mot ne dit pas comment est quelqu'un ou quelque chose. Cherche une qualité."
@@ -361,7 +361,7 @@ g2-apostrophes.hint.try-word: "Essaie chaque mot à la place de «po'» dans «u
 g2-apostrophes.hint.try-letter: "Essaie chaque lettre à la place de l'apostrophe. Lis les deux mots : est-ce que cela se dit ?"
 g2-apostrophes.hint.whole-article: "Avec un nom masculin, l'article entier est «lo». Avec un nom féminin, c'est «la»."
 g2-apostrophes.hint.check-each: "Regarde la fin de chaque nom. Ici, il faut l'apostrophe seulement avec les noms féminins."
-g2-apostrophes.hint.gender-then-letter: "Masculin ou féminin ? Si un nom est féminin, regarde s'il commence par une voyelle."
+g2-apostrophes.hint.gender-then-letter: "Masculin ou féminin en italien ? Si un nom est féminin, regarde s'il commence par une voyelle."
 g2-apostrophes.hint.try-found: "Essaie «si trova» ou «si trovava». Si cela a un sens, il faut l'apostrophe dans cet espace."
 g2-apostrophes.hint.find-verb: "Cherche un verbe après l'espace. S'il n'y en a pas, il faut l'apostrophe et le verbe «è»."
 g2-apostrophes.hint.one-or-two: "Relis la phrase. Manque-t-il un seul mot, ou faut-il aussi l'article ?"
@@ -426,14 +426,14 @@ g3-pronouns.hint.plural: "Tu as choisi une forme au pluriel. Vérifie : parle-t
 g3-pronouns.hint.person: "Vérifie la personne : est-ce celle qui parle, celle qui écoute ou quelqu'un d'autre ?"
 g3-pronouns.hint.gender: 'Le pronom et le nom doivent être tous les deux masculins ou tous les deux féminins.'
 g3-pronouns.hint.group: 'Y a-t-il plusieurs personnes ? Celle qui parle y est ? Sinon, celle qui écoute y est ?'
-g3-pronouns.hint.replace: 'Trouve le nom à remplacer. Singulier ou pluriel ? Masculin ou féminin ?'
+g3-pronouns.hint.replace: 'Trouve le nom italien à remplacer. Singulier ou pluriel ? Masculin ou féminin ?'
 g3-pronouns.hint.look-back: 'Regarde le pronom : singulier ou pluriel ? Masculin ou féminin ?'
 g3-pronouns.hint.try-verb: 'Dis le verbe avec le pronom choisi. Reste-t-il pareil ou dois-tu le changer ?'
 g3-pronouns.hint.speaker-out: 'Ce pronom laisse de côté celui qui parle. Regarde si «io» est dans le groupe.'
 g3-pronouns.hint.listener-out: 'Ce pronom laisse de côté celui qui écoute. Regarde si «tu» est dans le groupe.'
 g3-pronouns.hint.try-each: 'Essaie chaque pronom devant ces mots. Lequel va avec le verbe ?'
 g3-pronouns.hint.noun-only: 'Regarde le nom, pas «miei». Singulier ou pluriel ? Celui qui parle est-il dans le groupe ?'
-g3-pronouns.hint.who-gender: "Le nom désigne-t-il qui parle, qui écoute ou quelqu'un d'autre ? Masculin ou féminin ?"
+g3-pronouns.hint.who-gender: "Le nom italien désigne-t-il qui parle, qui écoute ou quelqu'un d'autre ? Masculin ou féminin ?"
 g3-pronouns.hint.who-number: "Le nom désigne-t-il qui parle, qui écoute ou quelqu'un d'autre ? Singulier ou pluriel ?"
 g3-possessives.title: 'Les adjectifs possessifs'
 g3-possessives.instruction.tap-possessive: "Touche l'adjectif possessif."
@@ -441,13 +441,13 @@ g3-possessives.instruction.gap-possessive: 'Mets le bon possessif dans la case.'
 g3-possessives.hint.whose: "Le possessif dit à qui appartient quelque chose. Demande-toi : c'est à qui ?"
 g3-possessives.hint.noun: "Tu as choisi un nom. Cherche l'adjectif qui dit à qui est quelque chose."
 g3-possessives.hint.quality: 'Cet adjectif dit comment est une chose. Le possessif, lui, dit à qui elle est.'
-g3-possessives.hint.agree: "Regarde le nom après l'espace vide. Masculin ou féminin ? Singulier ou pluriel ?"
+g3-possessives.hint.agree: "Regarde le nom italien après l'espace vide. Masculin ou féminin ? Singulier ou pluriel ?"
 g3-possessives.hint.gender: 'Regarde le nom qui va avec le possessif : en italien, est-il masculin ou féminin ?'
 g3-possessives.hint.number: 'Regarde le nom qui va avec le possessif : est-il singulier ou pluriel ?'
 g3-possessives.hint.person: "Regarde qui possède : la personne qui parle, celle qui écoute ou quelqu'un d'autre ?"
 g3-possessives.hint.owners: 'Compte qui possède : une seule personne ou plusieurs personnes ?'
 g3-possessives.hint.to-me: "«Mi» veut dire «a me» : c'est un pronom. Cherche l'adjectif qui dit à qui est une chose."
-g3-possessives.hint.same-gender: 'Le nom que tu as choisi est-il masculin ou féminin ? Et le possessif ?'
+g3-possessives.hint.same-gender: 'Le nom italien que tu as choisi est-il masculin ou féminin ? Et le possessif ?'
 g3-possessives.hint.same-number: 'Le nom que tu as choisi est-il singulier ou pluriel ? Et le possessif ?'
 g3-possessives.hint.group: 'Regarde qui est dans le groupe. La personne qui parle y est ? Et celle qui écoute ?'
 g3-possessives.hint.not-name: "Cherche le mot qui dit à qui est quelque chose, mais qui n'est pas un prénom."
@@ -484,7 +484,7 @@ g3-prep-articles.hint.end: "Vérifie la fin du mot : elle te dit quel est l'art
 g3-prep-articles.hint.article-first: "Dis le nom avec son article. Puis unis l'article à la préposition."
 g3-prep-articles.hint.first-letters: "Regarde les premières lettres du nom : l'article dépend de son début."
 g3-prep-articles.hint.number: 'Regarde le nom : est-il singulier ou pluriel ? Quel article prend-il ?'
-g3-prep-articles.hint.gender: 'Regarde le nom : est-il masculin ou féminin ? Quel article prend-il ?'
+g3-prep-articles.hint.gender: 'Regarde le nom italien : est-il masculin ou féminin ? Quel article prend-il ?'
 g3-prep-articles.hint.keeps-letter: "Unies à l'article, «di» et «in» changent, mais gardent leur consonne."
 g3-prep-articles.hint.da-stays: "«Da» ne change pas en s'unissant à l'article : il garde son A, comme dans «dagli»."
 g3-prep-articles.hint.rejoin: "Unis l'article choisi à la préposition. Obtiens-tu le même mot ?"
@@ -577,7 +577,7 @@ g3-spelling.instruction.gap-two: 'Complète les deux mots.'
 g3-spelling.hint.listen: 'Dis le mot lentement. Puis relis-le avec chaque choix : le son est-il le même ?'
 g3-spelling.hint.hard-soft: 'Devant E et I, le H rend dur le son de C et de G. Sans H, le son est doux («dolce»).'
 g3-spelling.hint.next-letter: 'Regarde la lettre juste après la case : est-ce un P, un B ou une autre ?'
-g3-spelling.hint.family: 'Pense à un mot de la même famille que tu sais déjà écrire.'
+g3-spelling.hint.family: 'Pense à un mot italien de la même famille que tu sais déjà écrire.'
 g3-spelling.hint.usual: "Devant A, E, I, c'est en général QU. Mais la famille de «acqua» prend CQU."
 g3-spelling.hint.special: 'Ce mot est une exception. Est-il comme «cuoio» ou de la famille de «acqua» ?'
 g3-spelling.hint.silent-i: 'Peu de mots ont SCIE au lieu de SCE : par exemple «scienza» et sa famille.'
@@ -810,7 +810,7 @@ g4-degrees.hint.add-ending: "Enlève la dernière voyelle de l'adjectif. Puis aj
 g4-degrees.hint.next-words: "Trouve l'adjectif. Regarde le mot qui vient avant et celui qui vient après."
 g4-degrees.hint.named-degree: 'Lis quel «comparativo» il faut. La qualité doit-elle être supérieure, inférieure ou égale ?'
 g4-degrees.hint.each-option: 'Explique chaque réponse avec des mots simples : utilise «più» ou «molto» et un adjectif.'
-g4-degrees.hint.agreement: "Le superlatif s'accorde avec le nom. Ici, le nom est-il masculin ou féminin ?"
+g4-degrees.hint.agreement: "Le superlatif s'accorde avec le nom. Ici, le nom italien est-il masculin ou féminin ?"
 g4-degrees.hint.no-comparison: 'Cette forme est un «superlativo assoluto» et ne compare pas. Ici, il faut comparer.'
 g4-degrees.hint.other-comparative: "Cet adjectif a un autre comparatif. Pense à ce qu'est un frère «maggiore»."
 g4-degrees.hint.two-terms: 'Le comparatif compare seulement deux choses. Ici, y en a-t-il deux ou tout un groupe ?'
@@ -840,7 +840,7 @@ g4-tenses.hint.same-ending: 'Regarde la fin du verbe. À quel temps «amare» fi
 g4-tenses.hint.letter-v: 'Regarde les terminaisons. Un des deux temps se reconnaît à son V : lequel ?'
 g4-tenses.hint.now-or-then: 'Essaie le verbe avec «adesso» et avec «tanto tempo fa». Lequel convient ?'
 g4-tenses.hint.read-auxiliary: "Trouve l'auxiliaire et regarde son temps. Quel temps composé forme-t-il ?"
-g4-tenses.hint.known-verb: 'Conjugue un verbe facile au temps demandé. Quelle réponse lui ressemble ?'
+g4-tenses.hint.known-verb: 'Conjugue un verbe italien facile au temps demandé. Quelle réponse lui ressemble ?'
 g4-tenses.hint.like-imperfect: 'Le temps «imperfetto» est comme «amavo» et «temeva». Il faut un autre temps.'
 g4-tenses.hint.like-remote: 'Le temps «passato remoto» est comme «amò» et «amammo». Il faut un autre temps.'
 g4-tenses.hint.like-future: 'Le temps «futuro» est comme «amerà» et «ameremo». Il faut un autre temps.'
@@ -1086,7 +1086,7 @@ g5-voice.hint.someone-else: "Le sujet subit l'action quand quelqu'un d'autre la 
 g5-voice.hint.present-passive: 'Utilise «essere» au présent et un seul participe. Accorde-les avec le sujet.'
 g5-voice.hint.need-present: 'Regarde le temps du verbe «essere» : ici, il faut le présent.'
 g5-voice.hint.present-agreement: "Utilise «essere» au présent. Puis vérifie l'accord avec le sujet."
-g5-voice.hint.gender: 'Le sujet est-il masculin ou féminin ? Regarde la fin du participe.'
+g5-voice.hint.gender: 'En italien, le sujet est-il masculin ou féminin ? Regarde la fin du participe.'
 g5-reported-speech.title: 'Discours direct et indirect'
 g5-reported-speech.instruction.name-speech: 'Le discours est-il direct ou indirect ?'
 g5-reported-speech.instruction.complete-indirect: 'Complète le même discours à la forme indirecte.'
@@ -1216,7 +1216,7 @@ g5-word-classes.hint.idea: "Ce nom désigne un sentiment, une qualité ou une id
 g5-word-classes.hint.noun: "Cherche d'abord les noms : tu peux mettre un article devant."
 g5-word-classes.hint.time: 'Essaie de mettre la phrase au passé. Ce mot change-t-il ?'
 g5-word-classes.hint.leans: 'Regarde à quoi le mot se rattache : accompagne-t-il un nom ou un verbe ?'
-g5-word-classes.hint.example: 'Pense à un mot de chaque sorte. Ce mot peut-il changer de forme ?'
+g5-word-classes.hint.example: 'Pense à un mot italien de chaque sorte. Ce mot peut-il changer de forme ?'
 g5-word-classes.hint.article: "Regarde ce qui vient avant ce mot : y a-t-il un article qui l'accompagne ?"
 g5-word-classes.hint.how: 'Un adverbe accompagne le verbe. Dans quelle phrase le mot dit-il «in che modo» (comment) ?'
 g5-word-classes.hint.not-noun: 'Ce mot est un verbe. Tu cherches un nom.'
@@ -1253,7 +1253,7 @@ g5-grammar-analysis.hint.noun-kind: 'Vérifie un morceau à la fois : désigne-
 g5-grammar-analysis.hint.certain-or-not: 'Regarde le mode : le fait va-t-il arriver à coup sûr, ou est-ce seulement un souhait ?'
 g5-grammar-analysis.hint.is-article: 'Ce mot est un article : il est devant un nom. Regarde les autres mots.'
 g5-grammar-analysis.hint.persons: '«Io» et «noi» sont la première personne, «tu» et «voi» la deuxième, «lui» et «loro» la troisième.'
-g5-grammar-analysis.hint.agrees: "L'adjectif a le genre de son nom. Quel article mets-tu devant ce nom ?"
+g5-grammar-analysis.hint.agrees: "L'adjectif a le genre de son nom. Quel article italien mets-tu devant ce nom ?"
 g5-grammar-analysis.hint.prepositions: 'Répète les prépositions : «di, a, da, in, con, su, per, tra, fra». Ce mot en fait-il partie ?'
 g5-grammar-analysis.hint.articles: 'Répète les articles : «il, lo, la, i, gli, le, un, uno, una». Ce mot en fait-il partie ?'
 g5-grammar-analysis.hint.not-noun: "Ce mot n'est pas un nom. Cherche d'abord les noms, puis regarde leurs articles."
