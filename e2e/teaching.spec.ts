@@ -36,6 +36,18 @@ test("a level's first session opens with its lesson, which pauses, can't go wron
   await expect(app.id('check').or(app.id('demo-skip'))).toBeVisible()
 })
 
+test('at the largest text a long lesson scrolls to where the hand points', async ({ app, page }) => {
+  const { topicId, steps } = lessons.find(
+    ({ topicId, level }) => topicId === 'g5-reported-speech' && level === 3,
+  )
+  await page.setViewportSize({ width: 360, height: 568 })
+  await app.openWith({ settings: { font: 'dyslexic', textScale: 1.5 } }, `/lesson/${topicId}/3`)
+  for (const testId of [...times(steps.length, 'lesson-next'), 'lesson-target']) {
+    await expect(app.id('hand').locator('svg')).toBeInViewport({ ratio: 0.9 })
+    await app.tap(testId)
+  }
+})
+
 test('a lesson is seen again from the topic card, by keyboard, and leaves the saved session alone', async ({
   app,
   page,

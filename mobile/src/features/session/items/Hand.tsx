@@ -2,7 +2,7 @@ import { Picture } from '@/components/Picture'
 import type { Measurable } from '@/components/primitiveProps'
 import { View } from '@/components/primitives'
 import { useReveal } from '@/components/Scroll'
-import demos from '@/generated/demos.json'
+import { HAND_PICTURE } from '@/content/demos'
 import { useRef, type ReactNode } from 'react'
 
 /**
@@ -20,7 +20,7 @@ export function Hand({ under = false, size = 40 }: { under?: boolean; size?: num
       className="absolute top-0 items-center justify-end"
       style={under ? { left: 0, right: 0, bottom: 4 - size } : { right: -12, bottom: -12 }}
     >
-      <Picture picture={demos.pointer} size={size} />
+      <Picture picture={HAND_PICTURE} size={size} />
     </View>
   )
 }
