@@ -11,7 +11,7 @@ import { Scroll } from './Scroll'
 interface Props {
   title: string
   onClose: () => void
-  /** Stays in view below what scrolls. */
+  /** A safe way out, which stays in view below what scrolls. Without it, Cancel does. */
   footer?: ReactNode
   children: ReactNode
 }
@@ -22,6 +22,7 @@ export function Dialog({ title, onClose, footer, children }: Props): ReactNode {
   const { t } = useTranslation()
   const look = useAppearance()
   const width = Math.min(look.width, sizes.dialog * look.zoom)
+  const cancel = <Button testID="dialog-cancel" label={t('common.cancel')} onPress={onClose} />
   return (
     <Overlay label={title} className="bg-scrim" onClose={onClose}>
       <KeyboardAvoidingView>
@@ -36,10 +37,10 @@ export function Dialog({ title, onClose, footer, children }: Props): ReactNode {
                 <View className="gap-3 px-4 py-1">
                   <Heading>{title}</Heading>
                   {children}
-                  <Button testID="dialog-cancel" label={t('common.cancel')} onPress={onClose} />
+                  {footer && cancel}
                 </View>
               </Scroll>
-              {footer && <View className="px-4 pb-1 pt-2">{footer}</View>}
+              <View className="px-4 pb-1 pt-2">{footer ?? cancel}</View>
             </AppearanceContext>
           </View>
         </View>

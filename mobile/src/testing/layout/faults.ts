@@ -2,7 +2,16 @@
 import { sizes } from '@lapis/theme'
 import { isScroll, linesOf } from './boxes'
 import { current } from './devices'
-import { ancestors, centreOf, contains, descendants, hitTest, isWithin, rectOf, scrollIntoView } from './geometry'
+import {
+  ancestors,
+  centreOf,
+  contains,
+  descendants,
+  hitTest,
+  isWithin,
+  rectOf,
+  scrollIntoView,
+} from './geometry'
 
 /** Rounding to pixels moves an edge by less than this. */
 export const SLACK = 1.5
@@ -112,7 +121,14 @@ function handIsHidden(box) {
   if (!areas.every((area) => contains(rectOf(area), middle))) return 'is scrolled out of sight'
 }
 
-const RULES = [leavesParent, textIsCut, hasNoRoom, isTooSmall, isOutOfReach, handIsHidden]
+function hasNoWayOut(box) {
+  if (box.testID !== 'dialog') return
+  const controls = descendants(box).filter(isControl)
+  if (controls.every((control) => ancestors(control).some(isScroll)))
+    return 'has no button that stays in view'
+}
+
+const RULES = [leavesParent, textIsCut, hasNoRoom, isTooSmall, isOutOfReach, handIsHidden, hasNoWayOut]
 
 /** The faults of the frontmost layer: a dialog if there is one, or else the window. */
 export function faultsOf({ layers }) {
