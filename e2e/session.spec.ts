@@ -228,6 +228,27 @@ test('Lapis moves once and then rests, and with animations off he never moves', 
   }
 })
 
+test('Lapis holds still for the length of a tap, and then ends his move', async ({ app, page }) => {
+  await app.openWith(
+    { profiles: [{ session: gradeOne('choice', 2) }], settings: { animations: true } },
+    '/session',
+  )
+  await app.item()
+  await page.evaluate(() => {
+    const states = () => [...new Set(document.getAnimations().map(({ playState }) => playState))]
+    const touchOnceHeMoves = () => {
+      const before = states()
+      if (before.length === 0) return requestAnimationFrame(touchOnceHeMoves)
+      document.body.dispatchEvent(new PointerEvent('pointerdown', { bubbles: true }))
+      window.seen = [before, states()]
+    }
+    touchOnceHeMoves()
+  })
+  await app.answer(true)
+  await expect.poll(() => page.evaluate(() => window.seen)).toEqual([['running'], ['paused']])
+  await expect.poll(() => app.moving()).toBe(0)
+})
+
 test("a choice's gap is filled in when the item is over, and its picture stays put", async ({ app }) => {
   const session = ['___PE', 'RAN___'].map((prompt) =>
     gradeOne('choice', Infinity).find(({ promptIt }) => promptIt === prompt),
