@@ -40,6 +40,19 @@ describe.each(Object.entries(strings))('%s', (language, texts) => {
     expect(changed).toEqual([])
   })
 
+  test('keeps the Italian that a hint or an instruction quotes', () => {
+    const quoted = (text = '') =>
+      text
+        .toLowerCase()
+        .match(/«[^«»]+»/g)
+        ?.join()
+        .match(/\p{L}+/gu) ?? []
+    const lost = entries
+      .filter(([key]) => /hint\.|instruction\./.test(key))
+      .filter(([key, text]) => quoted(strings.it[key]).some((word) => !quoted(text).includes(word)))
+    expect(lost).toEqual([])
+  })
+
   test('starts a count of stars or points with its number', () => {
     expect(entries.filter(([key, text]) => PLURAL.test(key) && !text.startsWith('{{count}}'))).toEqual([])
   })
