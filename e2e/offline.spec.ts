@@ -265,10 +265,9 @@ test('an update waits through a session and its reload for a launch on Home, and
   renameSync(site.at(dropped), site.at(redone))
   rmSync(site.at(site.sheets[0]))
   await deployUpdate(site)
-  await app.page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()))
-  await expect
-    .poll(() => app.page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state), SAVING)
-    .toBe('installed')
+  // It asks again each time, as a request may join a check that the browser began before the update was in place.
+  const lookForUpdate = async () => (await (await navigator.serviceWorker.ready).update()).waiting?.state
+  await expect.poll(() => app.page.evaluate(lookForUpdate), SAVING).toBe('installed')
 
   await app.page.reload()
   await expect(app.id(`item-${item.id}`)).toBeVisible()

@@ -129,6 +129,8 @@ test("the list keeps its place after Back, the app's or the browser's", async ({
     await expect(pages(app)).toHaveCount(3)
     await back()
     await expect(app.id(sheet)).toBeVisible()
+    // Playwright scrolls when it has to try a tap again, so the double-tap guard must be over.
+    await expect(app.id(sheet)).toBeEnabled()
     expect(await app.middleOf(sheet)).toEqual(place)
   }
 })
